@@ -1,0 +1,12 @@
+import {describe} from '@jest/globals';
+import {Platform} from 'react-native';
+
+/** Defines the tests only in the Jest project of `platform`. */
+export const describeOnPlatform = (
+  platform: 'android' | 'ios',
+  defineTests: () => void,
+): void => {
+  if (Platform.OS === platform) {
+    describe(`on ${platform}`, defineTests);
+  }
+};
