@@ -37,7 +37,7 @@ const IMPORT_ZONES = [
   {
     target: ['./App.tsx', './src/!(native)/**/*'],
     from: './src/native',
-    message: 'Get the adapter from useServices().',
+    message: 'Get the adapter from useRuntime().',
   },
   {
     target: './src/components',
@@ -90,7 +90,7 @@ const restrictImports = patterns => ({
     'error',
     {
       patterns,
-      paths: ['lucide-react-native', 'date-fns', 'date-fns-tz'].map(name => ({
+      paths: ['lucide-react-native', 'date-fns'].map(name => ({
         name,
         message: 'Metro does not tree-shake: import the single module.',
       })),

@@ -1,0 +1,37 @@
+import {foldText, splitFoldedWords} from '../text';
+import type {ReportReason} from './types';
+
+export const AUTO_HIDE_REPORT_COUNT = 3;
+export const BLOCKED_WORDS_ID = 'blockedWords';
+
+export const REPORT_REASON_LABELS: Record<ReportReason, string> = {
+  spam: 'Spam',
+  unkind: 'Unkind',
+  explicit: 'Explicit',
+  other: 'Something else',
+};
+
+export const HOUSE_RULES = [
+  'Be kind. No harassment, hate or threats.',
+  'Keep it decent. No nudity or graphic content.',
+  'No spam, ads or ticket resale.',
+  'Ask before you post a photo of someone else.',
+  'Staff may hide posts and mute anyone who breaks these rules.',
+] as const;
+
+/**
+ * Matches whole words and phrases, so that "ass" does not block "bass". An
+ * entry without letters, such as an emoji, matches anywhere.
+ */
+export const findBlockedWord = (
+  text: string,
+  blockedWords: readonly string[],
+): string | undefined => {
+  const paddedText = ` ${splitFoldedWords(text).join(' ')} `;
+  return blockedWords.find(entry => {
+    const phrase = splitFoldedWords(entry).join(' ');
+    return phrase
+      ? paddedText.includes(` ${phrase} `)
+      : foldText(text).includes(foldText(entry));
+  });
+};

@@ -1,0 +1,53 @@
+import {customAlphabet} from 'nanoid';
+import {
+  QR_TOKEN_LENGTH,
+  SHORT_CODE_LENGTH,
+} from '../../../domain/rewards/schemas';
+import {HOUR_MS, SECOND_MS} from '../../../domain/time/durations';
+import {requireMember} from '../core/access';
+import type {CallDefinition} from '../core/callDefinition';
+import {getRateLimit} from '../core/rateLimits';
+import {runTransaction} from '../core/store';
+
+const TOKEN_LIFETIME_SECONDS = 90;
+
+// No underscore, which could form one of Firestore's reserved `__x__` ids.
+const generateToken = customAlphabet(
+  '0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz',
+  QR_TOKEN_LENGTH,
+);
+
+// No look-alikes: 0/O/Q, 1/I/L, 2/Z, 5/S, 8/B, G or U/V.
+const generateShortCode = customAlphabet(
+  '34679ACDEFHJKMNPRTWXY',
+  SHORT_CODE_LENGTH,
+);
+
+export const issueQrToken: CallDefinition<'issueQrToken'> = {
+  access: 'signedIn',
+  handle: ({db, callerId, getNow}, {perkId}) =>
+    runTransaction(db, async transaction => {
+      const rateLimit = getRateLimit('qrTokens', callerId);
+      const [profile, window] = await transaction.getAll(
+        ['users', callerId],
+        ['rateLimits', rateLimit.id],
+      );
+      requireMember(profile);
+
+      const now = getNow();
+      const token = generateToken();
+      const shortCode = generateShortCode();
+      transaction.set('rateLimits', rateLimit.consume(window, now));
+      transaction.set('qrTokens', {
+        id: token,
+        userId: callerId,
+        token,
+        shortCode,
+        perkId: perkId ?? null,
+        scanId: null,
+        expiresAt: now + TOKEN_LIFETIME_SECONDS * SECOND_MS,
+        deleteAt: now + HOUR_MS,
+      });
+      return {token, shortCode, expiresInSeconds: TOKEN_LIFETIME_SECONDS};
+    }),
+};
