@@ -56,7 +56,7 @@ const IMPORT_ZONES = [
   ...[...SCREEN_AREAS, 'shared'].map(area => ({
     target: `./src/screens/${area}`,
     from: './src/screens',
-    except: [`./${area}`, './shared'],
+    except: [...new Set([`./${area}`, './shared'])],
     message: 'Move code that two areas use to src/screens/shared/.',
   })),
 ];

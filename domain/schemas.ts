@@ -111,7 +111,10 @@ export const httpsUrlSchema = createOptionalLineSchema(
 ).matches(HTTPS_URL_PATTERN, HTTPS_URL_MESSAGE);
 
 /** The server also checks it against the media store, whose URLs vary. */
-export const imageUrlSchema = createOptionalLineSchema(LIMITS.urlLength);
+export const imageUrlSchema = createOptionalLineSchema(
+  LIMITS.urlLength,
+  normalizeUrl,
+);
 
 const EMAIL_MESSAGE = 'Enter an email like name@example.com.';
 

@@ -57,5 +57,8 @@ export const joinDetails = (
   parts: ReadonlyArray<string | null | undefined | false>,
 ): string => parts.filter(Boolean).join(' · ');
 
+export const capitalize = (text: string): string =>
+  text.charAt(0).toUpperCase() + text.slice(1);
+
 export const getFirstName = (displayName: string): string =>
   displayName.split(' ')[0] ?? displayName;

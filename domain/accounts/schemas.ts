@@ -12,6 +12,8 @@ const {displayNameMinLength, displayNameMaxLength, passwordMinLength} = LIMITS;
 const DISPLAY_NAME_MESSAGE = `Use ${displayNameMinLength} to ${displayNameMaxLength} characters.`;
 const PASSWORD_MESSAGE = `Use at least ${passwordMinLength} characters.`;
 
+const DAMAGED_LINK_MESSAGE = 'This link is incomplete. Ask for a new one.';
+
 export const MAGIC_LINK_MINUTES = 15;
 
 /** Counts code points, as the regular expression in the security rules does. */
@@ -34,7 +36,9 @@ export const requestMagicLinkSchema = createObjectSchema({email: emailSchema});
 
 export const redeemMagicLinkSchema = createObjectSchema({
   email: emailSchema,
-  token: createStringSchema().required().max(200),
+  token: createStringSchema()
+    .required(DAMAGED_LINK_MESSAGE)
+    .max(200, DAMAGED_LINK_MESSAGE),
 });
 
 export const setStaffRoleSchema = createObjectSchema({

@@ -1,10 +1,13 @@
 // Genres and menu tags.
 import {dedupeBy} from '../arrays';
-import {cleanLine, foldText} from '../text';
+import {capitalize, cleanLine, foldText} from '../text';
 
-export interface TagCount {
+export interface Tag {
   key: string;
   label: string;
+}
+
+interface TagCount extends Tag {
   count: number;
 }
 
@@ -24,10 +27,8 @@ export const hasTag = (tags: readonly string[], key: string): boolean =>
 const isMixedCase = (text: string): boolean =>
   text !== text.toLowerCase() && text !== text.toUpperCase();
 
-const chooseLabel = (spellings: readonly string[]): string => {
-  const label = spellings.find(isMixedCase) ?? spellings[0] ?? '';
-  return label.charAt(0).toUpperCase() + label.slice(1);
-};
+const chooseLabel = (spellings: readonly string[]): string =>
+  capitalize(spellings.find(isMixedCase) ?? spellings[0] ?? '');
 
 /** Merges the spellings of each tag and sorts the most used first. */
 export const countTags = (

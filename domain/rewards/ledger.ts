@@ -1,6 +1,6 @@
 import {sumBy} from '../arrays';
 import {DAY_MS} from '../time/durations';
-import type {NightTotals, PointTxn} from './types';
+import type {NightTotals, Parties, PointTxn} from './types';
 
 export const UNDO_WINDOW_MS = 7 * DAY_MS;
 
@@ -30,6 +30,13 @@ export const getUndoRestriction = (
   }
   return now - txn.createdAt > UNDO_WINDOW_MS ? 'too-old' : null;
 };
+
+export const getMemberName = ({
+  memberName,
+}: Pick<Parties, 'memberName'>): string => memberName ?? 'Former member';
+
+export const getStaffName = ({staffName}: Pick<Parties, 'staffName'>): string =>
+  staffName ?? 'Former staff';
 
 export const describeTxn = (txn: PointTxn): string => {
   const perkName = txn.perkName ?? 'Perk';

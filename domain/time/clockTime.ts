@@ -11,6 +11,9 @@ export const toMinuteOfDay = (time: string): number =>
 const toClockTime = (hour: number, minute: number): string =>
   [hour, minute].map(part => String(part).padStart(2, '0')).join(':');
 
+export const addHour = (time: string): string =>
+  toClockTime((Number(time.slice(0, 2)) + 1) % 24, Number(time.slice(3)));
+
 export const formatClockTime = (time: string, uses24Hours: boolean): string => {
   if (uses24Hours) {
     return time;

@@ -28,7 +28,7 @@ export const renderPrivacyPage: GetHandler = async ({db}) => {
     {heading: 'Your camera and photos'},
     {
       paragraph:
-        'Booth photos stay on your phone unless you share or post them. Location data is removed from a photo before it is posted.',
+        'Booth photos stay on your phone unless you share or post them. Location data is removed from a photo before it is posted. On Android, the staff scanner reads codes on the phone with Google’s ML Kit, which may send Google usage statistics.',
     },
     {heading: 'Deleting your account'},
     {
