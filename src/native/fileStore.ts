@@ -18,12 +18,13 @@ import {convertPathToUri, convertUriToPath} from './fileUri';
 const STORE_DIRECTORY = `${DocumentDirectoryPath}/downloads`;
 export const DOWNLOAD_TIMEOUT_MS = 60_000;
 
-const getStoredPath = (name: string): string => `${STORE_DIRECTORY}/${name}`;
+export const getStoredPath = (name: string): string =>
+  `${STORE_DIRECTORY}/${name}`;
 
 const ensureStoreDirectory = (): Promise<void> =>
   mkdir(STORE_DIRECTORY, {NSURLIsExcludedFromBackupKey: true});
 
-const deleteFileIfExists = async (path: string): Promise<void> => {
+export const deleteFileIfExists = async (path: string): Promise<void> => {
   if (await exists(path)) {
     await unlink(path);
   }

@@ -1,6 +1,5 @@
 /** The subset of AsyncStorage that the app uses. */
 export interface KeyValueStorage {
-  getAllKeys(): Promise<readonly string[]>;
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;

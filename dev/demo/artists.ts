@@ -1,0 +1,160 @@
+type DemoArtist = readonly [
+  name: string,
+  genres: string,
+  albums: string,
+  bio: string,
+];
+
+/** All fictional. Albums are newest first. */
+export const DEMO_ARTISTS: readonly DemoArtist[] = [
+  [
+    'Low Tide Choir',
+    'Folk',
+    'Salt Hymns; Harbour Songs',
+    'Seven voices and one harmonium. They began by singing to the last ferry of the night, and still end every set unplugged in the middle of the room.',
+  ],
+  [
+    'Odessa Vane',
+    'Soul',
+    'Slow Burn; Paper Crown',
+    'Raised in a church choir and seasoned by ten years of backing vocals, Odessa now writes the kind of ballad that makes a bar go quiet.',
+  ],
+  [
+    'Saffron Motel',
+    'Indie, Soul',
+    'Late Checkout; Pool Lights; Room Service',
+    'Five friends, one battered organ and a trunk full of slow-burning soul. They played their first show here and keep coming back.',
+  ],
+  [
+    'Velvet Meridian',
+    'Jazz',
+    'Blue Longitude; Night Ferry',
+    'A piano trio that treats standards as rumours. Expect long builds, sudden silences and a drummer who prefers his hands to sticks.',
+  ],
+  [
+    'Moth & Lantern',
+    'Jazz, Folk',
+    'Porch Light',
+    'Clarinet and nylon-string guitar, played by two cousins who learned their tunes from a grandmother’s box of 78s.',
+  ],
+  [
+    'Nico Ferrow Quartet',
+    'Jazz',
+    'Second Avenue Suite; Brass Tacks',
+    'Hard bop with the corners left on. Ferrow’s trumpet leads a rhythm section that has shared a van for eleven years.',
+  ],
+  [
+    'Tin Halo',
+    'Rock',
+    'Static Saints; Rust Belt Lullaby',
+    'Loud, tuneful and over in forty minutes. Three former auto-shop colleagues who build their own amplifiers.',
+  ],
+  [
+    'The Paper Kites of June',
+    'Indie, Rock',
+    'String Theory',
+    'Jangling twelve-strings and three-part harmonies about small towns and the buses that leave them.',
+  ],
+  [
+    'Gravel Orchard',
+    'Rock, Blues',
+    'Windfall; Hard Cider',
+    'Slide guitar, a kick drum made from a suitcase, and songs that take their time getting to the bad news.',
+  ],
+  [
+    'Søren Løkke',
+    'Electronic',
+    'Fjord Signals',
+    'A former lighthouse technician who patches every set live on a modular synthesizer. No two nights repeat.',
+  ],
+  [
+    'Neon Parish',
+    'Electronic, Indie',
+    'Vespers; Afterglow Mass',
+    'Drum machines and cathedral reverb from a duo who record in a deconsecrated chapel upstate.',
+  ],
+  [
+    'DJ Marigold',
+    'Electronic, Funk',
+    'Golden Hour Edits',
+    'All vinyl, all night. Marigold digs for the disco B-sides that should have been hits and plays them as if they were.',
+  ],
+  [
+    'Juniper Reyes',
+    'Folk',
+    'Dry Creek Letters; Kindling',
+    'Fingerpicked stories from the high desert, with introductions that are often longer and funnier than the songs.',
+  ],
+  [
+    'The Hollow Pines',
+    'Folk, Country',
+    'Timberline; Cabin Fever',
+    'A string band around a single microphone. They step in to solo and step back to sing, the old way.',
+  ],
+  [
+    'Clementine Ash',
+    'Country',
+    'Neon and Dust',
+    'Honky-tonk heartbreak with a pedal steel and a sharp tongue. She drove a tow truck until her second single took off.',
+  ],
+  [
+    'Café Madrugada',
+    'Latin, Jazz',
+    'Tercer Turno; Azúcar Morena',
+    'Son, bolero and late-night descarga from eight players who met on the night shift at the same bakery.',
+  ],
+  [
+    'Brass Tax Collective',
+    'Funk',
+    'Audit This; Paid in Full',
+    'Nine horns, two drummers and no set list. They usually enter through the front door, already playing.',
+  ],
+  [
+    'Mama Zuri',
+    'Soul, Funk',
+    'Sunday Best; Home Cooking',
+    'Forty years on stage and still the last to sit down. Her band, the Good Sons, includes two of her actual sons.',
+  ],
+  [
+    'Delta Mae Porter',
+    'Blues',
+    'High Water Mark',
+    'A resonator guitar, a stomp board and a voice that needs neither. She learned from her uncle on a levee porch.',
+  ],
+  [
+    'Smokestack Ollie',
+    'Blues, Rock',
+    'Night Freight; Coal Dust',
+    'Amplified harmonica played through a taxi radio, over a boogie that does not let up.',
+  ],
+  [
+    'The Midnight Ushers',
+    'Soul, Blues',
+    'Aisle Seat',
+    'Our unofficial house band: matching suits, a Hammond organ and every deep cut you forgot you loved.',
+  ],
+  [
+    'Kid Almanac',
+    'Hip-Hop',
+    'Leap Year; Footnotes',
+    'A substitute history teacher with dense rhymes and a live upright bass. Takes freestyle topics from the crowd.',
+  ],
+  [
+    'Lúa',
+    'Hip-Hop, Soul',
+    'Marea',
+    'Sings in Galician, raps in English and loops both into something that feels like a slow tide coming in.',
+  ],
+  [
+    'Cassette Jury',
+    'Hip-Hop, Jazz',
+    'Side B Verdict; Mistrial',
+    'Boom-bap played by hand. A six-piece that recreates its own samples on stage, crackle included.',
+  ],
+  [
+    'Wren Okada',
+    'Indie, Folk',
+    'Small Hours',
+    'Cello, loop pedal and quiet songs written between hospital shifts. Bring someone you like.',
+  ],
+];
