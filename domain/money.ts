@@ -1,14 +1,15 @@
 import {LIMITS} from './limits';
 import type {ParseResult} from './parseResult';
 
-const CURRENCY = '(?:[A-Z]{3}|[A-Z]{0,2}[$¢-¥\u20a0-\u20bf]|KR\\.?)';
+const CURRENCY = '(?:[A-Z]{3}|[A-Z]{0,2}[$£-¥\u20a0-\u20bf]|KR\\.?)';
 const CURRENCY_AFFIX = new RegExp(`^${CURRENCY} ?| ?${CURRENCY}$`, 'gi');
-const PLAIN_AMOUNT = /^(\d*)(?:[.,](\d{0,2}))?$/;
+/** A dash in place of the fraction, as in "25,-", means none. */
+const PLAIN_AMOUNT = /^(\d*)(?:[.,](?:(\d{0,2})|[-–]))?$/;
 const AMBIGUOUS_AMOUNT = /^([1-9]\d{0,2})[.,](\d{3})$/;
 const GROUPED_AMOUNTS = [
-  /^(\d{1,3}(?:,\d{3})+)(?:\.(\d{1,2}))?$/,
-  /^(\d{1,3}(?:\.\d{3})+)(?:,(\d{1,2}))?$/,
-  /^(\d{1,3}(?:[ '’]\d{3})+)(?:[.,](\d{1,2}))?$/,
+  /^([1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d{1,2}))?$/,
+  /^([1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d{1,2}))?$/,
+  /^([1-9]\d{0,2}(?:[ '’]\d{3})+)(?:[.,](\d{1,2}))?$/,
 ];
 
 /** Parses a typed amount into hundredths, without floating-point arithmetic. */

@@ -13,6 +13,7 @@ export interface PngHeader {
 const SIGNATURE = [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a];
 const HEADER_BYTE_COUNT = 29;
 const CHUNK_OVERHEAD_BYTES = 12;
+const PALETTE_COLOR_TYPE = 3;
 
 /** Channel counts of the colour types that end in an alpha channel. */
 const ALPHA_CHANNEL_COUNTS: Record<number, number> = {4: 2, 6: 4};
@@ -92,7 +93,11 @@ export const hasTransparency = (
   const scanlines = createView(unzlibSync(readChunkData(bytes, 'IDAT')));
   const channelCount = ALPHA_CHANNEL_COUNTS[header.colorType];
   if (!channelCount) {
-    return readChunkData(bytes, 'tRNS').some(alpha => alpha < 255);
+    // tRNS holds the palette's alphas, or else the one colour that is transparent.
+    const transparency = readChunkData(bytes, 'tRNS');
+    return header.colorType === PALETTE_COLOR_TYPE
+      ? transparency.some(alpha => alpha < 255)
+      : transparency.length > 0;
   }
 
   const sampleBytes = header.bitDepth / 8;

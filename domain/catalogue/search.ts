@@ -16,12 +16,16 @@ const splitSearchWords = (text: string): string[] =>
       return words.length > 0 ? words : [chunk];
     });
 
+/** Adds the joined form of each compound, so that "acdc" finds "AC/DC". */
+const listSearchableWords = (text: string): string[] =>
+  splitSearchWords(`${text} ${text.replace(/[/-]/g, '')}`);
+
 const takePrefix = (word: string, length: number): string =>
   Array.from(word).slice(0, length).join('');
 
 /** True if each word of `query` starts a word of `text`. */
 export const matchesSearch = (text: string, query: string): boolean => {
-  const words = splitSearchWords(text);
+  const words = listSearchableWords(text);
   return splitSearchWords(query).every(queryWord =>
     words.some(word => word.startsWith(queryWord)),
   );
@@ -30,7 +34,7 @@ export const matchesSearch = (text: string, query: string): boolean => {
 /** The values of a document's `searchPrefixes` index field. */
 export const listSearchPrefixes = (text: string): string[] => [
   ...new Set(
-    splitSearchWords(text).flatMap(word =>
+    listSearchableWords(text).flatMap(word =>
       createRange(MAX_PREFIX_LENGTH).map(index => takePrefix(word, index + 1)),
     ),
   ),

@@ -13,7 +13,7 @@ interface TagCount extends Tag {
 
 /** "Hip-Hop", "hip hop" and "HIPHOP" share one key. */
 export const getTagKey = (tag: string): string =>
-  foldText(tag).replace(/[\s-]/g, '');
+  foldText(tag).replace(/[\s\u2010-\u2015-]/g, '');
 
 export const dedupeTags = (tags: readonly string[]): string[] =>
   dedupeBy(tags.map(cleanLine).filter(getTagKey), getTagKey);

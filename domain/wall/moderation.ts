@@ -21,17 +21,24 @@ export const HOUSE_RULES = [
 
 /**
  * Matches whole words and phrases, so that "ass" does not block "bass". An
- * entry without letters, such as an emoji, matches anywhere.
+ * entry that starts or ends with a symbol, such as "a$$" or an emoji, matches
+ * literally: its words alone would block far more than staff intended.
  */
 export const findBlockedWord = (
   text: string,
   blockedWords: readonly string[],
 ): string | undefined => {
-  const paddedText = ` ${splitFoldedWords(text).join(' ')} `;
+  const foldedText = foldText(text);
+  const paddedWords = ` ${splitFoldedWords(text).join(' ')} `;
+
   return blockedWords.find(entry => {
+    const foldedEntry = foldText(entry);
     const phrase = splitFoldedWords(entry).join(' ');
-    return phrase
-      ? paddedText.includes(` ${phrase} `)
-      : foldText(text).includes(foldText(entry));
+    const hasOuterSymbol =
+      phrase.at(0) !== foldedEntry.at(0) ||
+      phrase.at(-1) !== foldedEntry.at(-1);
+    return hasOuterSymbol
+      ? foldedText.includes(foldedEntry)
+      : phrase !== '' && paddedWords.includes(` ${phrase} `);
   });
 };
