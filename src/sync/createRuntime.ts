@@ -52,9 +52,7 @@ export const createRuntime = (services: Services): Runtime => {
     },
   });
 
-  const foreground = createStore<boolean>(
-    () => AppState.currentState !== 'background',
-  );
+  const foreground = createStore<boolean>(() => true);
   const connection = createConnection(services.subscribeToNetwork, foreground);
   const catalogue = createCatalogueSync({...services, api, connection});
   const clock = createVenueClock(getNow, catalogue, foreground);
@@ -62,6 +60,7 @@ export const createRuntime = (services: Services): Runtime => {
   const reminderSync = createReminderSync({
     ...services,
     reminders: local.reminders,
+    profile: local.profile,
     catalogue,
   });
   const overlayFiles = createOverlayFiles({
@@ -77,6 +76,7 @@ export const createRuntime = (services: Services): Runtime => {
   });
 
   const subscribeToAppState = () => {
+    foreground.setState(AppState.currentState !== 'background');
     const subscription = AppState.addEventListener('change', state =>
       foreground.setState(state === 'active'),
     );

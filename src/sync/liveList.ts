@@ -53,7 +53,7 @@ export const createLiveList = <Name extends CollectionName>(
     const previousItems = new Map(
       store.getState().items.map(item => [item.id, item]),
     );
-    // After a removal, a limited page pulls in the next page's first item.
+    // An item that moves between pages is briefly in both.
     const items = dedupeBy(
       pages.flatMap(page => page.items ?? []),
       item => item.id,
@@ -79,13 +79,9 @@ export const createLiveList = <Name extends CollectionName>(
       isPinned ? {startAfter, endAt} : {startAfter, limit: pageSize},
       {
         onDocuments: (items, lastCursor) => {
-          // An insertion pushes the last item past the limit and would leave a
-          // gap, so the page switches from a limit to a fixed end.
-          if (
-            !isPinned &&
-            page.endAt &&
-            !items.some(({id}) => id === page.endAt?.id)
-          ) {
+          // The next page starts after `endAt`, so a page that no longer ends
+          // there switches from a limit to a fixed end.
+          if (!isPinned && page.endAt && page.endAt.id !== lastCursor?.id) {
             subscribeToPage(page, true);
             return;
           }

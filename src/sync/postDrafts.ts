@@ -22,6 +22,8 @@ export const createPostDrafts = (
   media: MediaStore | null,
   store: PersistedStore<PostDraft | null>,
 ): PostDrafts => {
+  const publicationsInFlight = new Map<string, Promise<void>>();
+
   const getDraft = (): PostDraft =>
     store.getState() ?? {
       postId: generateId(),
@@ -53,6 +55,43 @@ export const createPostDrafts = (
     }
   };
 
+  // The draft may be discarded, or cleared by a sign-out, during any request.
+  const isCurrentDraft = (postId: string) =>
+    store.getState()?.postId === postId;
+
+  const clearDraft = async (postId: string) => {
+    if (isCurrentDraft(postId)) {
+      await store.clear();
+    }
+  };
+
+  const sendDraft = async (
+    draft: PostDraft,
+    onUploadProgress: (fraction: number) => void,
+  ) => {
+    const {postId, text} = draft;
+    const photoUrl =
+      draft.photoUrl ?? (await uploadPhoto(draft.photoUri, onUploadProgress));
+    if (!isCurrentDraft(postId)) {
+      await deleteUpload(photoUrl);
+      throw new CallError('signed-out');
+    }
+
+    await store.save({...draft, photoUrl, isUnconfirmed: true});
+    try {
+      await api.call('createPost', {postId, text, photoUrl});
+    } catch (error) {
+      if (isFinalRejection(error)) {
+        if (isCurrentDraft(postId)) {
+          await store.save({...draft, photoUrl: null, isUnconfirmed: false});
+        }
+        await deleteUpload(photoUrl);
+      }
+      throw error;
+    }
+    await clearDraft(postId);
+  };
+
   return {
     editDraft: changes => {
       const draft = getDraft();
@@ -62,30 +101,15 @@ export const createPostDrafts = (
       }
     },
 
-    publishDraft: async onUploadProgress => {
+    publishDraft: onUploadProgress => {
       const draft = getDraft();
-      const {postId, text} = draft;
-      // Signing out clears the draft, and a late result must not restore it.
-      const saveProgress = async (changes: Partial<PostDraft>) => {
-        if (store.getState()?.postId !== postId) {
-          throw new CallError('signed-out');
-        }
-        await store.save({...draft, ...changes});
-      };
-
-      const photoUrl =
-        draft.photoUrl ?? (await uploadPhoto(draft.photoUri, onUploadProgress));
-      await saveProgress({photoUrl, isUnconfirmed: true});
-      try {
-        await api.call('createPost', {postId, text, photoUrl});
-      } catch (error) {
-        if (isFinalRejection(error)) {
-          await saveProgress({photoUrl: null, isUnconfirmed: false});
-          await deleteUpload(photoUrl);
-        }
-        throw error;
-      }
-      await store.clear();
+      const publication =
+        publicationsInFlight.get(draft.postId) ??
+        sendDraft(draft, onUploadProgress).finally(() =>
+          publicationsInFlight.delete(draft.postId),
+        );
+      publicationsInFlight.set(draft.postId, publication);
+      return publication;
     },
 
     discardDraft: async () => {
@@ -98,7 +122,7 @@ export const createPostDrafts = (
         });
       }
       await deleteUpload(photoUrl);
-      await store.clear();
+      await clearDraft(postId);
     },
   };
 };

@@ -1,3 +1,4 @@
+import type {Profile} from '../../domain/accounts/types';
 import {
   getReminderRestriction,
   getReminderTime,
@@ -23,6 +24,7 @@ export interface ReminderSync {
 
 interface Dependencies extends Pick<Services, 'notifications' | 'getNow'> {
   reminders: PersistedStore<Reminder[]>;
+  profile: ReadonlyStore<Profile | null>;
   catalogue: ReadonlyStore<CatalogueView>;
 }
 
@@ -45,6 +47,7 @@ export const createReminderSync = ({
   notifications,
   getNow,
   reminders,
+  profile,
   catalogue,
 }: Dependencies): ReminderSync => {
   const listOtherReminders = (eventId: string) =>
@@ -113,7 +116,10 @@ export const createReminderSync = ({
     addReminder: async event => {
       const reminder = composeReminder(event, catalogue.getState().settings);
       await scheduleNotification(reminder);
-      await saveReminder(reminder);
+      // The member may have signed out meanwhile.
+      await (profile.getState()
+        ? saveReminder(reminder)
+        : notifications.cancel(reminder.notificationId));
     },
     removeReminder,
   };

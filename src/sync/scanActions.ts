@@ -14,33 +14,42 @@ export const createScanActionSender = (
   api: Pick<CallsApi, 'call'>,
   pendingStore: PersistedStore<PendingScanAction | null>,
 ): ScanActionSender => {
-  let requestInFlight: Promise<Receipt> | null = null;
+  const requestsInFlight = new Map<string, Promise<Receipt>>();
+
+  // A late response must not clear the next guest's pending action.
+  const clearIfPending = (action: PendingScanAction) => {
+    if (pendingStore.getState() === action) {
+      pendingStore.clear();
+    }
+  };
 
   const sendAction: ScanActionSender = async action => {
     const {member, request} = action;
     const scanId = member.scanIds[request.action] ?? member.scanId;
     await pendingStore.save(action);
+
     try {
       const receipt =
         request.action === 'earn'
           ? await api.call('awardPoints', {scanId, ...request.amount})
           : await api.call('redeemPerk', {scanId, perkId: request.perkId});
-      pendingStore.clear();
+      clearIfPending(action);
       return receipt;
     } catch (error) {
       if (isFinalRejection(error)) {
-        pendingStore.clear();
+        clearIfPending(action);
       }
       throw error;
-    } finally {
-      requestInFlight = null;
     }
   };
 
-  // A resend joins the request in flight. A second request could respond late,
-  // and clear the next guest's pending action.
+  // A resend joins the request that is in flight for the same action.
   return action => {
-    requestInFlight ??= sendAction(action);
-    return requestInFlight;
+    const key = JSON.stringify(action);
+    const request =
+      requestsInFlight.get(key) ??
+      sendAction(action).finally(() => requestsInFlight.delete(key));
+    requestsInFlight.set(key, request);
+    return request;
   };
 };

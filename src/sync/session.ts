@@ -1,5 +1,6 @@
 import {createStore} from 'zustand/vanilla';
 import type {Profile} from '../../domain/accounts/types';
+import {CallError} from '../../domain/callError';
 import {queryMemberTxns} from '../../domain/queries';
 import type {Api} from '../api/createApi';
 import type {LocalData} from '../db/localData';
@@ -113,12 +114,19 @@ export const createSession = (
       combineSubscriptions(api.subscribeToUserId(syncWithAuth), stopListening),
 
     authenticate: async signIn => {
+      const previousUserId = api.getUserId();
       isAuthenticating = true;
       try {
         await signIn();
-        await publishProfile(
-          await api.fetchDocument('users', api.getUserId() ?? ''),
-        );
+        const userId = api.getUserId() ?? '';
+        if (previousUserId && previousUserId !== userId) {
+          await clearMember();
+        }
+        const profile = await api.fetchDocument('users', userId);
+        if (api.getUserId() !== userId) {
+          throw new CallError('signed-out');
+        }
+        await publishProfile(profile);
         await local.magicLinkEmail.clear();
       } catch (error) {
         await api.signOut();
