@@ -22,11 +22,12 @@ service cloud.firestore {
       return request.auth != null && getCallerProfile().tier in ['vip', 'vip_plus'];
     }
 
-    // 2 to 30 code points, trimmed, without control characters or bidi overrides.
+    // 2 to 30 code points, trimmed, with no control characters, bidi overrides or
+    // whitespace but spaces. \p{Z} would not do: it predates the app's Unicode.
     function isDisplayName(value) {
       return value is string
-        && value.matches('[^\\p{Z}].{0,28}[^\\p{Z}]')
-        && value.matches('[^\\p{Cc}\\x{200B}\\x{2028}-\\x{202E}]*');
+        && value.matches('[^ ].{0,28}[^ ]')
+        && value.matches('[^\\p{Cc}\\x{A0}\\x{1680}\\x{2000}-\\x{200B}\\x{2028}-\\x{202F}\\x{205F}\\x{3000}\\x{FEFF}]*');
     }
 
     function isPushOptIn(value) {
