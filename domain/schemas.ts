@@ -64,6 +64,8 @@ export const createObjectSchema = <Shape extends yup.ObjectShape>(
     )
     .typeError('This must be a set of fields.');
 
+export const LIST_MESSAGE = 'This must be a list.';
+
 const describeMaxLength = (maxLength: number): string =>
   `Use ${formatInteger(maxLength)} characters or fewer.`;
 
@@ -71,6 +73,9 @@ export const idSchema = createStringSchema().matches(
   /^(?!__.*__$)[\w-]{1,64}$/,
   'An id is 1 to 64 letters, digits, - or _.',
 );
+
+export const isValidId = (value: unknown): value is string =>
+  typeof value === 'string' && idSchema.isValidSync(value);
 
 export const createTitleSchema = (emptyMessage: string): RequiredString =>
   createStringSchema(cleanLine)
@@ -116,7 +121,7 @@ export const imageUrlSchema = createOptionalLineSchema(
   normalizeUrl,
 );
 
-const EMAIL_MESSAGE = 'Enter an email like name@example.com.';
+export const EMAIL_MESSAGE = 'Enter an email like name@example.com.';
 
 export const optionalEmailSchema = createStringSchema(
   text => cleanLine(text).toLowerCase() || null,

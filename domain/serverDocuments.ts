@@ -1,4 +1,4 @@
-// Documents that no client can read. A TTL policy removes each at `deleteAt`.
+// Documents that no client can read. A TTL policy removes those with `deleteAt`.
 import type {PushMessage} from './push/types';
 import type {ScanAction, Tier} from './rewards/types';
 
@@ -40,6 +40,8 @@ export interface PushRegistration {
   id: string;
   userId: string;
   pushToken: string;
+  /** For queries, whose values Firestore limits to 1,500 bytes. */
+  tokenHash: string;
 }
 
 export type PushAudience =

@@ -15,6 +15,7 @@ import {
   httpsUrlSchema,
   idSchema,
   imageUrlSchema,
+  LIST_MESSAGE,
 } from '../schemas';
 import {CLOCK_TIME_PATTERN} from '../time/clockTime';
 import {isValidDate} from '../time/dates';
@@ -23,7 +24,6 @@ import {AUDIENCES, MENU_SECTIONS, PERK_ICONS, type ContentKind} from './types';
 
 const DATE_MESSAGE = 'Pick a date.';
 const TIME_MESSAGE = 'Enter a time.';
-const LIST_MESSAGE = 'This must be a list.';
 
 const dateSchema = createStringSchema(text => text || null).test({
   name: 'date',
@@ -133,6 +133,7 @@ const schemasByKind = {
         (validTo, {parent}) =>
           !validTo ||
           typeof parent.validFrom !== 'string' ||
+          !isValidDate(parent.validFrom) ||
           parent.validFrom <= validTo,
       ),
   }),

@@ -2,7 +2,12 @@ import {createObjectSchema, createStringSchema, idSchema} from '../schemas';
 
 export const pushRegistrationSchema = createObjectSchema({
   deviceId: idSchema.required(),
-  pushToken: createStringSchema().required().max(4096),
+  pushToken: createStringSchema()
+    .required()
+    .matches(
+      /^[ -~]{1,4096}$/,
+      'A push token is 1 to 4,096 printable ASCII characters.',
+    ),
 });
 
 export const sendAnnouncementSchema = createObjectSchema({

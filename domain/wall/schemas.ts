@@ -9,6 +9,7 @@ import {
   createTitleSchema,
   idSchema,
   imageUrlSchema,
+  LIST_MESSAGE,
 } from '../schemas';
 import {cleanParagraphs} from '../text';
 import {REPORT_REASONS} from './types';
@@ -59,6 +60,7 @@ export const BLOCKED_WORD_COUNT_MESSAGE = `The list holds ${LIMITS.blockedWordCo
 
 const wordListSchema = yup
   .array(createTitleSchema('Enter a word.'))
+  .typeError(LIST_MESSAGE)
   .max(LIMITS.blockedWordCount, BLOCKED_WORD_COUNT_MESSAGE)
   .required();
 

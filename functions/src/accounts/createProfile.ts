@@ -6,21 +6,21 @@ import {ignoreMissingUser} from './authUsers';
 
 export const createProfile: CallDefinition<'createProfile'> = {
   access: 'signedIn',
-  handle: async ({auth, db, callerId, getNow}, {displayName}) => {
-    const authUser = await auth.getUser(callerId).catch(ignoreMissingUser);
-    if (!authUser?.email) {
-      throw new CallError('signed-out');
-    }
-    const {email} = authUser;
-
-    await runTransaction(db, async transaction => {
-      if (await transaction.get('users', callerId)) {
+  handle: ({auth, db, callerId, getNow}, {displayName}) =>
+    runTransaction(db, async transaction => {
+      const profile = await transaction.get('users', callerId);
+      // Read under the profile's lock, which `deleteAccount` waits for at its end.
+      const authUser = await auth.getUser(callerId).catch(ignoreMissingUser);
+      if (!authUser?.email) {
+        throw new CallError('signed-out');
+      }
+      if (profile) {
         return;
       }
       transaction.set('users', {
         ...DEFAULT_PROFILE_SETTINGS,
         id: callerId,
-        email,
+        email: authUser.email,
         displayName,
         role: 'member',
         pointsBalance: 0,
@@ -28,6 +28,5 @@ export const createProfile: CallDefinition<'createProfile'> = {
         tier: 'standard',
         createdAt: getNow(),
       });
-    });
-  },
+    }),
 };

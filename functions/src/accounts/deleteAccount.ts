@@ -1,4 +1,6 @@
+import {CallError} from '../../../domain/callError';
 import type {CallDefinition} from '../core/callDefinition';
+import {GRPC_NOT_FOUND, hasErrorCode} from '../core/errorCodes';
 import {commitWrites, runTransaction} from '../core/store';
 import {ignoreMissingUser} from './authUsers';
 import {eraseUserData} from './eraseUserData';
@@ -23,12 +25,17 @@ export const deleteAccount: CallDefinition<'deleteAccount'> = {
       return profile?.email;
     });
 
-    await eraseUserData(
-      context,
-      callerId,
-      authUser?.email ?? profileEmail ?? '',
-    );
-    await commitWrites(db, writer => writer.delete('users', callerId));
+    const email = authUser?.email ?? profileEmail ?? '';
+    await eraseUserData(context, callerId, email).catch(error => {
+      // A concurrent deletion removed a document that this one was updating.
+      throw hasErrorCode(error, GRPC_NOT_FOUND) ? new CallError('busy') : error;
+    });
+
+    const deleteProfile = () =>
+      commitWrites(db, writer => writer.delete('users', callerId));
+    await deleteProfile();
     await auth.deleteUser(callerId).catch(ignoreMissingUser);
+    // Another signed-in phone can call `createProfile` between those two steps.
+    await deleteProfile();
   },
 };

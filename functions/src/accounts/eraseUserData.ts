@@ -2,10 +2,12 @@ import {FieldValue} from 'firebase-admin/firestore';
 import type {CollectionName, Documents} from '../../../domain/documents';
 import {queryByField} from '../../../domain/queries';
 import type {QuerySpec} from '../../../domain/querySpec';
+import type {Parties} from '../../../domain/rewards/types';
 import {createHashId} from '../core/hash';
 import {deleteUnusedMedia} from '../core/media';
 import {getRateLimit} from '../core/rateLimits';
 import {commitWrites, createReader} from '../core/store';
+import {getAdjustId} from '../rewards/recordTxn';
 import type {ServerContext} from '../services/ServerServices';
 
 const PAGE_SIZE = 400;
@@ -68,14 +70,33 @@ const deletePosts = (context: ServerContext, userId: string) =>
     },
   );
 
+/** Also clears the free-text notes of their undos, which may name the user. */
+const anonymizeTxns = (
+  context: ServerContext,
+  spec: QuerySpec<'pointTxns'>,
+  parties: Partial<Parties>,
+) =>
+  drainQuery(context, spec, txns =>
+    commitWrites(context.db, writer => {
+      for (const {id, undoneAt} of txns) {
+        writer.update('pointTxns', id, {...parties, note: null});
+        if (undoneAt !== null) {
+          writer.update('pointTxns', getAdjustId(id), {note: null});
+        }
+      }
+    }),
+  );
+
 /** Deletes or anonymises everything about a user except their profile. */
 export const eraseUserData = async (
   context: ServerContext,
   userId: string,
   email: string,
 ): Promise<void> => {
-  const queryByUser = (collection: CollectionName, field: string) =>
-    queryByField(collection, field, '==', userId);
+  const queryByUser = <Name extends CollectionName>(
+    collection: Name,
+    field: string,
+  ) => queryByField(collection, field, '==', userId);
   const anonymousMember = {userId: null, memberName: null};
   const anonymousStaff = {staffId: null, staffName: null};
 
@@ -91,15 +112,8 @@ export const eraseUserData = async (
       context,
       queryByField('magicLinks', 'emailHash', '==', createHashId(email)),
     ),
-    // A note is free text, and may name either person.
-    updateMatches(context, queryByUser('pointTxns', 'userId'), {
-      ...anonymousMember,
-      note: null,
-    }),
-    updateMatches(context, queryByUser('pointTxns', 'staffId'), {
-      ...anonymousStaff,
-      note: null,
-    }),
+    anonymizeTxns(context, queryByUser('pointTxns', 'userId'), anonymousMember),
+    anonymizeTxns(context, queryByUser('pointTxns', 'staffId'), anonymousStaff),
     updateMatches(
       context,
       queryByUser('awardTallies', 'userId'),

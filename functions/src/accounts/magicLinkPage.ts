@@ -1,6 +1,6 @@
 import {MAGIC_LINK_MINUTES} from '../../../domain/accounts/schemas';
 import {MAGIC_LINK_PATH} from '../../../domain/links';
-import {idSchema} from '../../../domain/schemas';
+import {isValidId} from '../../../domain/schemas';
 import {renderHtmlPage} from '../core/htmlPage';
 import type {GetHandler} from '../core/httpEndpoint';
 import {createReader} from '../core/store';
@@ -11,7 +11,7 @@ export const renderMagicLinkPage: GetHandler = async (
   {db, appLinks},
   {token},
 ) => {
-  if (!idSchema.required().isValidSync(token)) {
+  if (!isValidId(token)) {
     return renderHtmlPage(
       'This link is incomplete',
       [{paragraph: 'Open Houselights and ask for a new sign-in link.'}],

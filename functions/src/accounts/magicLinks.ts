@@ -1,5 +1,5 @@
+import type {Auth, UserRecord} from 'firebase-admin/auth';
 import * as logger from 'firebase-functions/logger';
-import {nanoid} from 'nanoid';
 import {MAGIC_LINK_MINUTES} from '../../../domain/accounts/schemas';
 import {CallError} from '../../../domain/callError';
 import {queryByField} from '../../../domain/queries';
@@ -7,11 +7,12 @@ import {HOUR_MS, MINUTE_MS} from '../../../domain/time/durations';
 import type {CallDefinition} from '../core/callDefinition';
 import {createHashId} from '../core/hash';
 import {getRateLimit} from '../core/rateLimits';
+import {generateSecret} from '../core/secrets';
 import {buildQuery, createReader, runTransaction} from '../core/store';
 import {readVenueSettings} from '../core/venue';
 import type {MailMessage} from '../services/MailService';
 import type {ServerContext} from '../services/ServerServices';
-import {ignoreMissingUser} from './authUsers';
+import {findOrCreateUser, findUserByEmail} from './authUsers';
 
 const SECRET_LENGTH = 43;
 const MAX_SIGN_UP_LINKS_PER_HOUR = 500;
@@ -46,12 +47,12 @@ export const requestMagicLink: CallDefinition<'requestMagicLink'> = {
       throw new CallError('mail-unavailable');
     }
     const [authUser, venue, isAtSignUpLimit] = await Promise.all([
-      auth.getUserByEmail(email).catch(ignoreMissingUser),
+      findUserByEmail(auth, email),
       readVenueSettings(createReader(db)),
       hasReachedSignUpLimit(context),
     ]);
     const shouldSend = authUser !== null || !isAtSignUpLimit;
-    const token = nanoid(SECRET_LENGTH);
+    const token = generateSecret(SECRET_LENGTH);
     const rateLimit = getRateLimit('magicLinks', email);
 
     await runTransaction(db, async transaction => {
@@ -85,29 +86,21 @@ export const requestMagicLink: CallDefinition<'requestMagicLink'> = {
 
 /**
  * Anyone can register an address that they do not own, so verifying it revokes
- * the earlier password and sessions.
+ * the earlier password and sessions. Returns true if there was a password.
  */
-const verifyEmailOwner = async ({auth}: ServerContext, email: string) => {
-  const authUser = await auth.getUserByEmail(email).catch(ignoreMissingUser);
-  if (!authUser) {
-    const {uid} = await auth.createUser({email, emailVerified: true});
-    return {userId: uid, passwordRemoved: false};
-  }
+const verifyEmailOwner = async (auth: Auth, authUser: UserRecord) => {
   if (authUser.emailVerified) {
-    return {userId: authUser.uid, passwordRemoved: false};
+    return false;
   }
   // Unlinking the password provider can clear the email too, so overwrite it.
   await auth.updateUser(authUser.uid, {
     emailVerified: true,
-    password: nanoid(SECRET_LENGTH),
+    password: generateSecret(SECRET_LENGTH),
   });
   await auth.revokeRefreshTokens(authUser.uid);
-  return {
-    userId: authUser.uid,
-    passwordRemoved: authUser.providerData.some(
-      provider => provider.providerId === 'password',
-    ),
-  };
+  return authUser.providerData.some(
+    provider => provider.providerId === 'password',
+  );
 };
 
 export const redeemMagicLink: CallDefinition<'redeemMagicLink'> = {
@@ -124,8 +117,10 @@ export const redeemMagicLink: CallDefinition<'redeemMagicLink'> = {
       transaction.delete('magicLinks', link.id);
     });
 
-    const {userId, passwordRemoved} = await verifyEmailOwner(context, email);
-    const customToken = await context.auth.createCustomToken(userId);
+    const authUser = await findOrCreateUser(context.auth, email);
+    // Signing fails without an IAM role, and must do so before the password goes.
+    const customToken = await context.auth.createCustomToken(authUser.uid);
+    const passwordRemoved = await verifyEmailOwner(context.auth, authUser);
     return {customToken, passwordRemoved};
   },
 };

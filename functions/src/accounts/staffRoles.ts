@@ -3,12 +3,7 @@ import {CallError, createInvalidFieldError} from '../../../domain/callError';
 import {queryByField} from '../../../domain/queries';
 import {isActiveProfile} from '../core/access';
 import type {CallDefinition} from '../core/callDefinition';
-import {
-  commitWrites,
-  createReader,
-  runTransaction,
-  type Reader,
-} from '../core/store';
+import {createReader, runTransaction, type Reader} from '../core/store';
 import {getScanDocumentId, requireValidScan} from '../rewards/scans';
 import type {ServerContext} from '../services/ServerServices';
 import {ignoreMissingUser} from './authUsers';
@@ -30,21 +25,20 @@ export const assertNotLastStaff = async (
   }
 };
 
-export const grantStaffRole = async (
+export const grantStaffRole = (
   {auth, db}: AdminClients,
   userId: string,
-): Promise<Profile> => {
-  const profile = await createReader(db).get('users', userId);
-  if (!isActiveProfile(profile)) {
-    throw new CallError('not-found');
-  }
-  // The claim goes first: the app refreshes its token when the role changes.
-  await auth.setCustomUserClaims(userId, {staff: true});
-  await commitWrites(db, writer =>
-    writer.update('users', userId, {role: 'staff'}),
-  );
-  return profile;
-};
+): Promise<Profile> =>
+  runTransaction(db, async transaction => {
+    const profile = await transaction.get('users', userId);
+    if (!isActiveProfile(profile)) {
+      throw new CallError('not-found');
+    }
+    // The claim goes first: the app refreshes its token when the role changes.
+    await auth.setCustomUserClaims(userId, {staff: true});
+    transaction.update('users', userId, {role: 'staff'});
+    return profile;
+  });
 
 const revokeStaffRole = async ({auth, db}: AdminClients, userId: string) => {
   await runTransaction(db, async transaction => {

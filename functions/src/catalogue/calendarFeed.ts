@@ -5,7 +5,7 @@ import {
 } from 'ical-generator';
 import type {VenueEvent, VenueSettings} from '../../../domain/catalogue/types';
 import {queryByField} from '../../../domain/queries';
-import {idSchema} from '../../../domain/schemas';
+import {isValidId} from '../../../domain/schemas';
 import {joinDetails} from '../../../domain/text';
 import {formatClockTime} from '../../../domain/time/clockTime';
 import {getNightOf} from '../../../domain/time/nights';
@@ -84,7 +84,7 @@ export const renderCalendarFeed: GetHandler = async ({db, getNow}, query) => {
     return renderCalendar(await reader.list(spec, MAX_EVENT_COUNT), venue);
   }
 
-  const event = idSchema.required().isValidSync(query.event)
+  const event = isValidId(query.event)
     ? await reader.get('events', query.event)
     : null;
   return event ? renderCalendar([event], venue) : NOT_FOUND_RESPONSE;

@@ -11,7 +11,7 @@ import {enqueueEventPushes} from '../push/eventPushes';
 import type {ContentHooks} from './contentHooks';
 import {getEventPartition} from './revisions';
 
-/** A past show keeps the stored name of an artist who has since been deleted. */
+/** A past show that stays on its night keeps the name of a deleted artist. */
 const readArtistName = async (
   reader: Reader,
   artistId: string,
@@ -41,7 +41,7 @@ export const eventHooks: ContentHooks<'events'> = {
         const artistName = await readArtistName(
           transaction,
           slot.artistId,
-          previous,
+          previous?.night === fields.night ? previous : null,
         );
         if (!artistName) {
           throw createInvalidFieldError(

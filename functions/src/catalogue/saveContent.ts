@@ -32,7 +32,7 @@ const saveDocument = <Kind extends ContentKind>(
   {id, version, notifyFollowers = true, ...input}: CallInputs['saveContent'],
 ) => {
   const hooks = CONTENT_HOOKS[kind];
-  const fields = validateInput(CONTENT_SCHEMAS[kind], input.fields);
+  const fields = validateInput(CONTENT_SCHEMAS[kind], input.fields, 'fields');
   const fieldsHash = createHashId(stringifyStable(fields));
 
   return runTransaction(context.db, async transaction => {

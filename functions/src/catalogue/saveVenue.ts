@@ -31,6 +31,8 @@ const moveEventsToZone = async (
     transaction.update('events', event.id, {
       ...schedule,
       slots,
+      // Calendar apps take new times only with a higher SEQUENCE, which this is.
+      version: event.version + 1,
       updatedAt: now,
     });
   }

@@ -8,6 +8,7 @@ import {
 } from '../../../domain/calls';
 import type {ServerContext} from '../services/ServerServices';
 import {requireStaff} from './access';
+import {GRPC_ABORTED, hasErrorCode} from './errorCodes';
 import {createReader} from './store';
 
 /** The verified contents of the caller's ID token. */
@@ -40,23 +41,25 @@ export type CallDefinition<Name extends CallName> =
 const INPUT_SCHEMAS: {[Name in CallName]: Schema<CallInputs[Name]>} =
   CALL_SCHEMAS;
 
-const GRPC_ABORTED = 10;
+/** A nested key such as `toString` makes yup's type coercion throw. */
+const dropPrototypeKeys = (data: unknown): unknown =>
+  JSON.parse(
+    JSON.stringify(data, (key, value: unknown) =>
+      key in Object.prototype ? undefined : value,
+    ),
+  );
 
-export const hasErrorCode = (error: unknown, code: string | number): boolean =>
-  typeof error === 'object' &&
-  error !== null &&
-  'code' in error &&
-  error.code === code;
-
+/** `rootField` is the field to name when `data` as a whole is invalid. */
 export const validateInput = <Input>(
   schema: Schema<Input>,
   data: unknown,
+  rootField = 'input',
 ): Input => {
   try {
-    return schema.validateSync(data);
+    return schema.validateSync(dropPrototypeKeys(data));
   } catch (error) {
     throw ValidationError.isError(error)
-      ? createInvalidFieldError(error.path || 'input', error.message)
+      ? createInvalidFieldError(error.path || rootField, error.message)
       : error;
   }
 };

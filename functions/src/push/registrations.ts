@@ -1,6 +1,7 @@
 import {queryByField} from '../../../domain/queries';
 import {requireMember} from '../core/access';
 import type {CallDefinition} from '../core/callDefinition';
+import {createHashId} from '../core/hash';
 import {runTransaction} from '../core/store';
 
 export const registerPush: CallDefinition<'registerPush'> = {
@@ -8,15 +9,17 @@ export const registerPush: CallDefinition<'registerPush'> = {
   handle: ({db, callerId}, {deviceId, pushToken}) =>
     runTransaction(db, async transaction => {
       requireMember(await transaction.get('users', callerId));
+      const tokenHash = createHashId(pushToken);
       // A reinstall gets a new device id but may keep its push token.
       const duplicates = await transaction.list(
-        queryByField('pushRegistrations', 'pushToken', '==', pushToken),
+        queryByField('pushRegistrations', 'tokenHash', '==', tokenHash),
       );
       duplicates.forEach(({id}) => transaction.delete('pushRegistrations', id));
       transaction.set('pushRegistrations', {
         id: deviceId,
         userId: callerId,
         pushToken,
+        tokenHash,
       });
     }),
 };

@@ -1,18 +1,7 @@
-import {splitGraphemes} from 'unicode-segmenter/grapheme';
 import {CallError} from '../../../domain/callError';
 import type {CallDefinition} from '../core/callDefinition';
 import {runTransaction} from '../core/store';
 import {sendToAudience} from './sendToAudience';
-
-/** APNs and FCM reject a payload over 4 kB. The app shows the full text. */
-const PUSH_BODY_LENGTH = 240;
-
-const truncateBody = (body: string): string => {
-  const graphemes = [...splitGraphemes(body)];
-  return graphemes.length > PUSH_BODY_LENGTH
-    ? `${graphemes.slice(0, PUSH_BODY_LENGTH).join('')}…`
-    : body;
-};
 
 export const sendAnnouncement: CallDefinition<'sendAnnouncement'> = {
   access: 'staff',
@@ -38,7 +27,7 @@ export const sendAnnouncement: CallDefinition<'sendAnnouncement'> = {
       {
         category: 'announcements',
         title: beforeSend.title,
-        body: truncateBody(beforeSend.body),
+        body: beforeSend.body,
         target: {type: 'announcement', id},
       },
     );

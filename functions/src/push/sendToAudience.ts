@@ -1,14 +1,15 @@
 import {FieldPath} from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
-import {splitIntoChunks} from '../../../domain/arrays';
+import {splitIntoChunks, sumBy} from '../../../domain/arrays';
 import type {PushCategory, PushMessage} from '../../../domain/push/types';
 import {queryByField, queryOptedInVips} from '../../../domain/queries';
 import {IN_FILTER_LIMIT, type QuerySpec} from '../../../domain/querySpec';
 import type {PushAudience} from '../../../domain/serverDocuments';
 import {applyTimeout} from '../../../domain/timeout';
 import {buildQuery, createReader} from '../core/store';
-import type {PushRecipient} from '../services/PushService';
+import type {PushRecipient, PushService} from '../services/PushService';
 import type {ServerContext} from '../services/ServerServices';
+import {truncateMessage} from './truncateMessage';
 
 const PAGE_SIZE = 500;
 const SEND_TIMEOUT_MS = 8000;
@@ -54,6 +55,27 @@ const loadRecipients = async (
   return chunks.flat();
 };
 
+/** Returns how many of `recipients` the vendor accepted, and never rejects. */
+const sendPage = async (
+  push: PushService,
+  message: PushMessage,
+  recipients: PushRecipient[],
+) => {
+  try {
+    await applyTimeout(
+      push.send(truncateMessage(message), recipients),
+      SEND_TIMEOUT_MS,
+    );
+    return recipients.length;
+  } catch (error) {
+    logger.error(
+      `Push of category ${message.category} to ${recipients.length} members failed`,
+      error,
+    );
+    return 0;
+  }
+};
+
 /**
  * Sends `message` in pages to the members of `audience` who opted in to its
  * category. Returns how many the vendor accepted; a failed page is logged.
@@ -76,21 +98,8 @@ export const sendToAudience = async (
     .orderBy(FieldPath.documentId())
     .limit(PAGE_SIZE);
 
-  const sendPage = async (userIds: string[]) => {
-    try {
-      const recipients = await loadRecipients(context, userIds);
-      await applyTimeout(push.send(message, recipients), SEND_TIMEOUT_MS);
-      return userIds.length;
-    } catch (error) {
-      logger.error(
-        `Push of category ${message.category} to ${userIds.length} members failed`,
-        error,
-      );
-      return 0;
-    }
-  };
-
-  let sentCount = 0;
+  // Pages do not wait for each other, so a silent vendor costs one timeout in all.
+  const pageSends: Array<Promise<number>> = [];
   let cursor: string | undefined;
   do {
     const {docs} = await (cursor
@@ -100,8 +109,11 @@ export const sendToAudience = async (
     const userIds = docs
       .filter(doc => doc.get(optInField) === true)
       .map(doc => doc.id);
-    sentCount += userIds.length > 0 ? await sendPage(userIds) : 0;
+    if (userIds.length > 0) {
+      const recipients = await loadRecipients(context, userIds);
+      pageSends.push(sendPage(push, message, recipients));
+    }
     cursor = docs[PAGE_SIZE - 1]?.id;
   } while (cursor);
-  return sentCount;
+  return sumBy(await Promise.all(pageSends), sentCount => sentCount);
 };

@@ -7,15 +7,10 @@ import {HOUR_MS, SECOND_MS} from '../../../domain/time/durations';
 import {requireMember} from '../core/access';
 import type {CallDefinition} from '../core/callDefinition';
 import {getRateLimit} from '../core/rateLimits';
+import {generateSecret} from '../core/secrets';
 import {runTransaction} from '../core/store';
 
 const TOKEN_LIFETIME_SECONDS = 90;
-
-// No underscore, which could form one of Firestore's reserved `__x__` ids.
-const generateToken = customAlphabet(
-  '0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz',
-  QR_TOKEN_LENGTH,
-);
 
 // No look-alikes: 0/O/Q, 1/I/L, 2/Z, 5/S, 8/B, G or U/V.
 const generateShortCode = customAlphabet(
@@ -35,7 +30,7 @@ export const issueQrToken: CallDefinition<'issueQrToken'> = {
       requireMember(profile);
 
       const now = getNow();
-      const token = generateToken();
+      const token = generateSecret(QR_TOKEN_LENGTH);
       const shortCode = generateShortCode();
       transaction.set('rateLimits', rateLimit.consume(window, now));
       transaction.set('qrTokens', {

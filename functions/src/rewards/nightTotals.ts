@@ -27,11 +27,11 @@ const updateCounters = (
   };
   // A scan is counted from its first active transaction until its last is undone.
   const togglesScan = scan?.activeTxnCount === (sign === 1 ? 0 : 1);
+  // An undo writes no ids or names: they may have changed or been erased since.
+  const isUndo = sign === -1;
 
   writer.merge('staffTotals', txn.totalsId, {
-    night,
-    staffId,
-    staffName,
+    ...(!isUndo && {night, staffId, staffName}),
     ...awardCounters,
     redemptionCount: increment(isAward ? 0 : sign),
     scanCounts: Object.fromEntries(
@@ -43,11 +43,7 @@ const updateCounters = (
   });
   if (isAward) {
     writer.merge('awardTallies', createHashId(txn.totalsId, memberId), {
-      night,
-      staffId,
-      staffName,
-      userId,
-      memberName,
+      ...(!isUndo && {night, staffId, staffName, userId, memberName}),
       ...awardCounters,
     });
   }

@@ -28,6 +28,9 @@ type TxnInput = TxnDetails &
     'id' | 'type' | 'reversedType' | 'note' | 'scanId' | 'night' | 'totalsId'
   >;
 
+/** Derived from the undone transaction's id, so a repeated undo finds it. */
+export const getAdjustId = (txnId: string): string => `undo-${txnId}`;
+
 export const toReceipt = (txn: PointTxn): Receipt => ({
   txnId: txn.id,
   points: txn.points,

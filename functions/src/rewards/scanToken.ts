@@ -8,7 +8,12 @@ import type {Scan} from '../../../domain/serverDocuments';
 import {MINUTE_MS} from '../../../domain/time/durations';
 import {getNightOf} from '../../../domain/time/nights';
 import {isActiveProfile, requireStaff} from '../core/access';
-import {hasErrorCode, type CallDefinition} from '../core/callDefinition';
+import type {CallDefinition} from '../core/callDefinition';
+import {
+  GRPC_FAILED_PRECONDITION,
+  GRPC_NOT_FOUND,
+  hasErrorCode,
+} from '../core/errorCodes';
 import {createHashId} from '../core/hash';
 import {getRateLimit} from '../core/rateLimits';
 import {createReader, createWriter, runTransaction} from '../core/store';
@@ -16,8 +21,6 @@ import {findQrTokens} from './findQrTokens';
 import {isTokenScannable} from './scans';
 
 const SCAN_LIFETIME_MS = 5 * MINUTE_MS;
-const GRPC_NOT_FOUND = 5;
-const GRPC_FAILED_PRECONDITION = 9;
 
 /** A precondition, unlike a transaction's lock, rejects a racing scan at once. */
 const consumeToken = async (

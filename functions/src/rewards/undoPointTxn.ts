@@ -8,7 +8,7 @@ import {isActiveProfile, requireStaff} from '../core/access';
 import type {CallDefinition} from '../core/callDefinition';
 import {runTransaction} from '../core/store';
 import {removeFromTotals} from './nightTotals';
-import {recordTxn, toReceipt} from './recordTxn';
+import {getAdjustId, recordTxn, toReceipt} from './recordTxn';
 import {getNextScanId, getScanDocumentId, isScanOpen} from './scans';
 
 const createUndoError = (restriction: UndoRestriction): CallError => {
@@ -29,7 +29,7 @@ export const undoPointTxn: CallDefinition<'undoPointTxn'> = {
   access: 'staffClaim',
   handle: (context, {txnId, note}) =>
     runTransaction(context.db, async transaction => {
-      const adjustId = `undo-${txnId}`;
+      const adjustId = getAdjustId(txnId);
       const [callerProfile, original, existingAdjust] =
         await transaction.getAll(
           ['users', context.callerId],

@@ -1,4 +1,7 @@
-/** The server's side of the venue's file hosting. */
+/**
+ * The server's side of the venue's file hosting. An upload's URL is at most
+ * 1,500 bytes, which is Firestore's limit for a value in a query.
+ */
 export interface MediaStore {
   /**
    * Returns the uploader's user id, or null unless `url` is exactly a URL that

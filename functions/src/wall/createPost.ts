@@ -11,12 +11,7 @@ import {runTransaction} from '../core/store';
 export const createPost: CallDefinition<'createPost'> = {
   access: 'signedIn',
   handle: async ({db, media, callerId, getNow}, {postId, text, photoUrl}) => {
-    if (photoUrl && (await media?.ownerOf(photoUrl)) !== callerId) {
-      throw createInvalidFieldError(
-        'photoUrl',
-        'Attach a photo that you uploaded.',
-      );
-    }
+    const photoOwnerId = photoUrl && (await media?.ownerOf(photoUrl));
 
     await runTransaction(db, async transaction => {
       const rateLimit = getRateLimit('posts', callerId);
@@ -34,6 +29,12 @@ export const createPost: CallDefinition<'createPost'> = {
       }
       if (existingPost) {
         throw createInvalidFieldError('postId', 'That post id is taken.');
+      }
+      if (photoUrl && photoOwnerId !== callerId) {
+        throw createInvalidFieldError(
+          'photoUrl',
+          'Attach a photo that you uploaded.',
+        );
       }
       if (mute) {
         throw new CallError('muted');
