@@ -1,5 +1,5 @@
 import '../native/support/mockNativeLibraries';
-import './support/emulatorTransport';
+import {closeTransport} from './support/emulatorTransport';
 import {execFileSync} from 'node:child_process';
 import {
   afterAll,
@@ -10,7 +10,6 @@ import {
   jest,
   test,
 } from '@jest/globals';
-import {QueryClientProvider} from '@tanstack/react-query';
 import {
   act,
   cleanup,
@@ -38,13 +37,16 @@ const consoleSpies = [
   jest.spyOn(console, 'warn'),
 ];
 
-const getNavigation = () => screen.UNSAFE_getByType(Tabs).props.navigation;
+/** With a cold Jest cache, the setup also transforms the whole app. */
+const SETUP_TIMEOUT_MS = 180_000;
+
+let navigation;
 
 const openRoute = (name, params) =>
   act(async () => {
-    getNavigation().popTo('Tabs');
+    navigation.popTo('Tabs');
     // Copied, because React Navigation applies a nested params object only once.
-    getNavigation().navigate(name, params && {...params});
+    navigation.navigate(name, params && {...params});
   });
 
 const signIn = async (role, roleRouteName) => {
@@ -54,7 +56,7 @@ const signIn = async (role, roleRouteName) => {
     TEST_PASSWORD,
   );
   await waitFor(() =>
-    expect(getNavigation().getState().routeNames).toContain(roleRouteName),
+    expect(navigation.getState().routeNames).toContain(roleRouteName),
   );
 };
 
@@ -68,17 +70,23 @@ beforeAll(async () => {
   configure({asyncUtilTimeout: 30_000});
   const RootComponent = loadRootComponent();
   renderRoot(<RootComponent />);
-  await waitFor(getNavigation);
-});
+  navigation = await waitFor(
+    () => screen.UNSAFE_getByType(Tabs).props.navigation,
+  );
+}, SETUP_TIMEOUT_MS);
 
 afterEach(() => consoleSpies.forEach(spy => spy.mockClear()));
 
 afterAll(async () => {
-  const {client} = screen.UNSAFE_getByType(QueryClientProvider).props;
   cleanup();
-  // Cached queries hold garbage-collection timers.
-  client.clear();
   await deleteApp(getApp());
+  closeTransport();
+});
+
+test('the text of a covered screen does not count as visible', async () => {
+  await openRoute('Licences');
+
+  expect(getVisibleText()).not.toContain('Tonight');
 });
 
 describe.each([
@@ -95,9 +103,9 @@ describe.each([
       params?.screen ?? name,
     ]);
 
-    expect(
-      new Set([...getNavigation().getState().routeNames, ...tabNames]),
-    ).toEqual(new Set(testedNames));
+    expect(new Set([...navigation.getState().routeNames, ...tabNames])).toEqual(
+      new Set(testedNames),
+    );
   });
 
   test.each(ROUTE_CASES[role])(

@@ -81,8 +81,22 @@ class EmulatorXmlHttpRequest {
   }
 }
 
-const nodeFetch = globalThis.fetch;
+const {fetch: nodeFetch, setTimeout: nodeSetTimeout} = globalThis;
+const fetchController = new AbortController();
+const timers = [];
 
-globalThis.fetch = async (url, options) =>
-  nodeFetch(toEmulatorUrl(url), options);
 globalThis.XMLHttpRequest = EmulatorXmlHttpRequest;
+globalThis.fetch = async (url, options) =>
+  nodeFetch(toEmulatorUrl(url), {...options, signal: fetchController.signal});
+// Closing a WebChannel starts a 45 s timer that the SDK never clears.
+globalThis.setTimeout = (...args) => {
+  const timer = nodeSetTimeout(...args);
+  timers.push(timer);
+  return timer;
+};
+
+/** Ends the requests and timers that would block Jest's exit. */
+export const closeTransport = () => {
+  fetchController.abort();
+  timers.forEach(clearTimeout);
+};

@@ -1,16 +1,21 @@
+// These walk the JSON tree, because queries over the whole app are several times slower.
 import {screen} from '@testing-library/react-native/pure';
 
-const readText = element =>
-  typeof element === 'string'
-    ? element
-    : element.children.map(readText).join('');
-
-/** The text of every label and input that is not hidden. */
-export const getVisibleText = () =>
-  [
-    ...screen.queryAllByText(/./).map(readText),
-    ...screen.queryAllByDisplayValue(/./).map(input => input.props.value),
-  ].join(' | ');
+/** The text of every label and input, apart from those of unfocused screens. */
+export const getVisibleText = (node = screen.toJSON()) => {
+  if (typeof node === 'string') {
+    return node;
+  }
+  if (node.props['aria-hidden']) {
+    return '';
+  }
+  return node.type === 'TextInput'
+    ? node.props.value
+    : (node.children ?? [])
+        .map(child => getVisibleText(child))
+        .filter(Boolean)
+        .join(node.type === 'Text' ? '' : ' | ');
+};
 
 /** React Native rejects these strings; the test renderer and browsers accept them. */
 export const findStringsOutsideText = (node = screen.toJSON()) =>

@@ -69,10 +69,11 @@ export const ROUTE_CASES = {
     ['Tabs', {screen: 'Me'}, 'Tonight so far'],
     ['History', undefined, 'No points yet'],
     ['MyCard', undefined, 'No points yet'],
+    // Before the scanner, whose warm-up calls fill the emulator's request queue.
+    ['Team', undefined, 'Sam Ortiz'],
     ['Scanner', undefined, 'Point at the guest’s QR code'],
     ['AddStaff', undefined, 'Add a colleague'],
     ['Ledger', undefined, 'Maya Okafor'],
-    ['Team', undefined, 'Sam Ortiz'],
     ['VenueSettings', undefined, 'The Copper Room'],
     ['Moderation', undefined, 'Those harmonies!'],
     ['BlockedWords', undefined, 'resale'],

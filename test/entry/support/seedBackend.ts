@@ -2,6 +2,7 @@
 import {seedTestLogins} from '../../../dev/demo/seed';
 import {createAdminClient} from '../../../dev/stack/adminClient';
 import {resetBackend} from '../../../dev/stack/resetBackend';
+import {getFunctionsUrl} from '../../../dev/stackSettings';
 import {shiftDate} from '../../../domain/time/dates';
 import {getNightOf} from '../../../domain/time/nights';
 import {stackSettings} from '../../support/stack';
@@ -143,6 +144,10 @@ const seedActivity = async ({staff, member, vip}) => {
   await call(staff, 'saveBlockedWords', {add: ['resale'], remove: []});
 };
 
+/** A cold start can outlast the app's call timeout, and the Team screen does not retry. */
+const startListStaffFunction = () =>
+  fetch(`${getFunctionsUrl(stackSettings)}/listStaff`, {method: 'HEAD'});
+
 const seedBackend = async () => {
   await resetBackend(stackSettings);
   const users = await seedTestLogins(stackSettings);
@@ -150,4 +155,5 @@ const seedBackend = async () => {
   await seedActivity(users);
 };
 
+startListStaffFunction();
 seedBackend();
