@@ -1,19 +1,16 @@
-import {useEffect, type FC, type PropsWithChildren} from 'react';
-import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import type {FC, PropsWithChildren} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {RADII} from '../constants/theme';
 import {Icon} from './Icon';
 import {CircleAlert} from './icons';
 import {Column, layoutStyles, Row} from './layout';
 import {Text} from './Text';
 import {createThemedStyles} from './theme';
+import {useScreenReaderMessage} from './useScreenReaderMessage';
 
 /** Renders nothing without a message. */
 export const ErrorText: FC<{message?: string | null}> = ({message}) => {
-  useEffect(() => {
-    if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [message]);
+  useScreenReaderMessage(message);
 
   return message ? (
     <Row role="alert" gap={6} align="flex-start">

@@ -88,7 +88,12 @@ export const StackHeader: FC<PropsWithChildren<StackHeaderProps>> = ({
         onPress={onBack ?? navigation.goBack}
       />
       <Column fill>
-        <Text role="heading" variant="heading" align="center" numberOfLines={2}>
+        <Text
+          role="heading"
+          variant="heading"
+          align="center"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.2}>
           {title}
         </Text>
       </Column>

@@ -1,11 +1,11 @@
 import type {FC} from 'react';
-import {View} from 'react-native';
+import {ActivityIndicator, View} from 'react-native';
 import {createRange} from '../../domain/arrays';
 import {RADII} from '../constants/theme';
 import {EmptyState} from './EmptyState';
 import {RotateCcw, WifiOff} from './icons';
 import {Column, Row} from './layout';
-import {createThemedStyles} from './theme';
+import {createThemedStyles, useColors} from './theme';
 
 export const Skeleton: FC<{rowCount?: number}> = ({rowCount = 4}) => {
   const styles = useStyles();
@@ -24,12 +24,18 @@ export const Skeleton: FC<{rowCount?: number}> = ({rowCount = 4}) => {
   );
 };
 
+export const Spinner: FC<{label: string}> = ({label}) => (
+  <View accessible role="progressbar" aria-label={label}>
+    <ActivityIndicator aria-hidden size="large" color={useColors().brandText} />
+  </View>
+);
+
 interface LoadStateProps {
   status: 'loading' | 'failed';
   onRetry(): void;
 }
 
-/** Stands in for content that has not loaded. */
+/** The placeholder for content that has not loaded. */
 export const LoadState: FC<LoadStateProps> = ({status, onRetry}) =>
   status === 'loading' ? (
     <Skeleton />

@@ -49,7 +49,9 @@ const DayCell = memo<DayCellProps>(props => {
       onPress={() => onSelect(date)}
       style={styles.cell}>
       {({pressed}) => (
+        // On Android, a flattened view loses its radius when it gains a background.
         <View
+          collapsable={false}
           style={[
             styles.day,
             (isToday || pressed) && styles.today,
@@ -64,6 +66,7 @@ const DayCell = memo<DayCellProps>(props => {
             {Number(date.slice(8))}
           </Text>
           <View
+            collapsable={false}
             style={[
               styles.dot,
               mark && styles[mark],

@@ -8,6 +8,7 @@ import {Text} from './Text';
 import {useColors} from './theme';
 import {TONES, type Tone} from './tones';
 import {Touchable} from './Touchable';
+import {useScreenReaderMessage} from './useScreenReaderMessage';
 
 interface NoticeProps {
   icon: IconComponent;
@@ -23,6 +24,7 @@ export const Notice: FC<NoticeProps> = ({
   action,
 }) => {
   const {background, foreground} = TONES[tone];
+  useScreenReaderMessage(message);
   return (
     <Row
       gap={10}
@@ -30,7 +32,6 @@ export const Notice: FC<NoticeProps> = ({
       <Icon icon={icon} size={18} color={foreground} />
       <Text
         role="alert"
-        aria-live="polite"
         variant="label"
         color={foreground}
         style={styles.message}>

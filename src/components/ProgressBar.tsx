@@ -21,6 +21,7 @@ export const ProgressBar: FC<ProgressBarProps> = ({
   const percent = Math.floor(Math.min(1, fraction) * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -1,7 +1,7 @@
 import type {FC, PropsWithChildren} from 'react';
-import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
-import {RADII} from '../constants/theme';
-import {layoutStyles} from './layout';
+import {View, type StyleProp, type ViewStyle} from 'react-native';
+import Svg, {Circle} from 'react-native-svg';
+import {Backdrop, layoutStyles} from './layout';
 
 interface RingsProps {
   /** Outermost first. */
@@ -18,24 +18,31 @@ export const Rings: FC<PropsWithChildren<RingsProps>> = ({
   innerSize,
   style,
   children,
-}) => (
-  <View
-    aria-hidden
-    style={[layoutStyles.center, {width: outerSize, height: outerSize}, style]}>
-    {colors.map((backgroundColor, index) => {
-      const size =
-        outerSize - ((outerSize - innerSize) * index) / (colors.length - 1);
-      return (
-        <View
-          key={index}
-          style={[styles.disc, {width: size, height: size, backgroundColor}]}
-        />
-      );
-    })}
-    <View>{children}</View>
-  </View>
-);
-
-const styles = StyleSheet.create({
-  disc: {position: 'absolute', borderRadius: RADII.round},
-});
+}) => {
+  const center = outerSize / 2;
+  const radiusStep = (outerSize - innerSize) / 2 / (colors.length - 1);
+  return (
+    <View
+      aria-hidden
+      style={[
+        layoutStyles.center,
+        {width: outerSize, height: outerSize},
+        style,
+      ]}>
+      <Backdrop>
+        <Svg width={outerSize} height={outerSize}>
+          {colors.map((color, index) => (
+            <Circle
+              key={index}
+              cx={center}
+              cy={center}
+              r={center - index * radiusStep}
+              fill={color}
+            />
+          ))}
+        </Svg>
+      </Backdrop>
+      <View>{children}</View>
+    </View>
+  );
+};

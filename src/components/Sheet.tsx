@@ -12,7 +12,7 @@ import {SafeAreaProvider, SafeAreaView} from 'react-native-safe-area-context';
 import {GUTTER, MAX_WIDTHS, RADII} from '../constants/theme';
 import {IconButton} from './IconButton';
 import {X} from './icons';
-import {layoutStyles, Row} from './layout';
+import {layoutStyles, Row, useBreakpoints} from './layout';
 import {useRiseStyle} from './motion';
 import {Text} from './Text';
 import {createThemedStyles} from './theme';
@@ -57,7 +57,11 @@ export const Sheet: FC<PropsWithChildren<SheetProps>> = ({
           <KeyboardAvoidingView behavior="padding" style={styles.container}>
             <Animated.View
               onAccessibilityEscape={onClose}
-              style={[styles.sheet, riseStyle.panel]}>
+              style={[
+                styles.sheet,
+                useBreakpoints().isWide && styles.tabletSheet,
+                riseStyle.panel,
+              ]}>
               <Row gap={12} style={styles.header}>
                 <Text
                   role="heading"
@@ -98,11 +102,11 @@ const useStyles = createThemedStyles(colors => ({
   sheet: {
     flexShrink: 1,
     width: '100%',
-    maxWidth: MAX_WIDTHS.sheet + 2 * GUTTER,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.surface,
   },
+  tabletSheet: {maxWidth: MAX_WIDTHS.sheet},
   header: {padding: GUTTER, paddingBottom: 8},
   content: {gap: 12, padding: GUTTER, paddingTop: 4},
 }));

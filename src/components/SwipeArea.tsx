@@ -18,8 +18,8 @@ export const SwipeArea: FC<PropsWithChildren<SwipeAreaProps>> = ({
   const gesture = usePanGesture({
     activeOffsetX: [-16, 16],
     failOffsetY: [-16, 16],
-    onDeactivate: ({translationX}) => {
-      if (Math.abs(translationX) >= MIN_SWIPE_DISTANCE) {
+    onDeactivate: ({translationX, canceled}) => {
+      if (!canceled && Math.abs(translationX) >= MIN_SWIPE_DISTANCE) {
         onSwipe(translationX < 0 ? 1 : -1);
       }
     },

@@ -1,6 +1,7 @@
 import type {FC} from 'react';
 import {ActivityIndicator, View} from 'react-native';
 import {MIN_TARGET_SIZE, RADII} from '../constants/theme';
+import {useBreakpoints} from './layout';
 import {ListRow, type ListRowProps} from './ListRow';
 import {createThemedStyles, useColors} from './theme';
 import {Touchable} from './Touchable';
@@ -56,7 +57,7 @@ export const SwitchRow: FC<SwitchRowProps> = ({
 }) => (
   <ListRow
     variant={variant}
-    icon={icon}
+    icon={useBreakpoints().isNarrow ? undefined : icon}
     title={switchProps.label}
     subtitle={subtitle}
     maxLineCount={0}

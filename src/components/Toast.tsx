@@ -1,5 +1,5 @@
 import type {FC} from 'react';
-import {AccessibilityInfo, View} from 'react-native';
+import {AccessibilityInfo, Keyboard, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {
   type ToastConfig,
@@ -58,6 +58,8 @@ export const showToast = (
   message = '',
   type: 'success' | 'error' = 'success',
 ): void => {
+  // The library lifts a toast above the keyboard on iOS only.
+  Keyboard.dismiss();
   Toast.show({
     type,
     text1: title,

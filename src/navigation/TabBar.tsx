@@ -49,7 +49,9 @@ const TabButtons: FC<BottomTabBarProps> = ({state, navigation, insets}) => {
             aria-selected={isSelected}
             onPress={selectTab}
             style={styles.tab}>
-            <View style={[styles.pill, isSelected && styles.selectedPill]}>
+            <View
+              collapsable={false}
+              style={[styles.pill, isSelected && styles.selectedPill]}>
               <Icon
                 icon={TAB_ICONS[name as keyof TabParams]}
                 color={isSelected ? 'onBrand' : 'muted'}

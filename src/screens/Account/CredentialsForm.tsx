@@ -141,6 +141,7 @@ export const CredentialsForm: FC<CredentialsFormProps> = ({
       {mode === 'createAccount' && (
         <FormText
           {...DISPLAY_NAME_FIELD}
+          autoFocus
           returnKeyType="next"
           onSubmitEditing={() => form.setFocus('email')}
         />

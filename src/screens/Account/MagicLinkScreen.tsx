@@ -1,12 +1,11 @@
 import {useMutation} from '@tanstack/react-query';
 import {useEffect, useState, type FC} from 'react';
-import {ActivityIndicator} from 'react-native';
 import {newPasswordSchema} from '../../../domain/accounts/schemas';
 import {getErrorMessage} from '../../../domain/errorMessages';
 import {emailSchema} from '../../../domain/schemas';
 import {Button} from '../../components/Button';
 import {ErrorText} from '../../components/Field';
-import {useColors} from '../../components/theme';
+import {Spinner} from '../../components/LoadState';
 import {showToast} from '../../components/Toast';
 import {useRuntime} from '../../context/RuntimeContext';
 import {useProfileValue} from '../../hooks/useAccount';
@@ -40,7 +39,6 @@ const NewPasswordOffer: FC<{onClose(): void}> = ({onClose}) => {
 
 const MagicLinkSignIn: FC<{token: string}> = ({token}) => {
   const navigation = useAppNavigation();
-  const colors = useColors();
   const {api, local, session} = useRuntime();
   const signedInName = useProfileValue(profile => profile?.displayName);
   const [requestedEmail] = useState(() =>
@@ -79,11 +77,7 @@ const MagicLinkSignIn: FC<{token: string}> = ({token}) => {
         title="Signing you in"
         message="This takes a moment."
         onClose={openMe}>
-        <ActivityIndicator
-          aria-label="Signing in"
-          size="large"
-          color={colors.brand}
-        />
+        <Spinner label="Signing in" />
       </WelcomeLayout>
     );
   }

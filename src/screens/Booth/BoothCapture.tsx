@@ -7,6 +7,7 @@ import {SwipeArea} from '../../components/SwipeArea';
 import {Text} from '../../components/Text';
 import {createThemedStyles} from '../../components/theme';
 import {showToast} from '../../components/Toast';
+import {useScreenReaderMessage} from '../../components/useScreenReaderMessage';
 import {RADII} from '../../constants/theme';
 import {useRuntime} from '../../context/RuntimeContext';
 import {useIsScreenActive} from '../../hooks/useIsScreenActive';
@@ -41,6 +42,7 @@ export const BoothCapture: FC<{onCameraError(): void}> = ({onCameraError}) => {
     onError: () => showToast('Couldn’t take the photo', 'Try again.', 'error'),
   });
   const countdown = useCountdown(isActive, capture.mutate);
+  useScreenReaderMessage(countdown.secondsLeft?.toString());
 
   return (
     <Column
@@ -77,7 +79,7 @@ export const BoothCapture: FC<{onCameraError(): void}> = ({onCameraError}) => {
           </View>
           {countdown.secondsLeft !== null && (
             <View style={[layoutStyles.center, styles.countdown]}>
-              <Text aria-live="assertive" variant="figure" color="white">
+              <Text variant="figure" color="white">
                 {countdown.secondsLeft}
               </Text>
             </View>

@@ -45,7 +45,8 @@ const SpecialCard: FC<{item: MenuItem; palette: Palette}> = ({
   item,
   palette,
 }) => {
-  const artWidth = useBreakpoints().isNarrow ? 84 : 130;
+  const {isNarrow} = useBreakpoints();
+  const artWidth = isNarrow ? 84 : 130;
   return (
     <Column
       accessible
@@ -71,7 +72,7 @@ const SpecialCard: FC<{item: MenuItem; palette: Palette}> = ({
       <Text variant="overline" color="panelAccent">
         Special
       </Text>
-      <Text variant="title" color="white">
+      <Text variant={isNarrow ? 'heading' : 'title'} color="white">
         {item.name}
       </Text>
       {item.description !== '' && (

@@ -1,5 +1,5 @@
-import {useEffect, type FC} from 'react';
-import {AccessibilityInfo, ScrollView, View} from 'react-native';
+import type {FC} from 'react';
+import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {formatMoney} from '../../../domain/money';
 import {describeTxn} from '../../../domain/rewards/ledger';
@@ -27,6 +27,7 @@ import {StarBurst} from '../../components/StarBurst';
 import {Text} from '../../components/Text';
 import {createThemedStyles, ThemeProvider} from '../../components/theme';
 import {TierCard} from '../../components/TierCard';
+import {useScreenReaderMessage} from '../../components/useScreenReaderMessage';
 import {GUTTER, RADII} from '../../constants/theme';
 import {useCatalogue, useVenue} from '../../hooks/useCatalogue';
 import {useAppNavigation} from '../../navigation/routes';
@@ -121,9 +122,7 @@ export const LiveReceipt: FC<LiveReceiptProps> = ({txn, onDismiss}) => {
       ? `${formatMoney(txn.purchaseCents, currency)} at the bar`
       : describeTxn(txn);
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${change}. ${description}`);
-  }, [change, description]);
+  useScreenReaderMessage(`${change}. ${description}`);
 
   return (
     <ScrollView bounces={false} contentContainerStyle={styles.content}>

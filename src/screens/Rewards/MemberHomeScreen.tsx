@@ -9,7 +9,9 @@ import {StackHeader, TabHeader} from '../../components/Header';
 import {IconButton} from '../../components/IconButton';
 import {
   Bell,
+  Coins,
   Gift,
+  Info,
   Martini,
   QrGlyph,
   Settings,
@@ -43,9 +45,26 @@ const MemberTiles: FC<{profile: Profile}> = ({profile}) => {
   const optInCount = PUSH_CATEGORIES.filter(
     category => profile.pushOptIn[category],
   ).length;
+  const {isNarrow, isWide} = useBreakpoints();
+  const phoneColumnCount = isNarrow ? 1 : 2;
+  // These complete the second row of a tablet's three columns.
+  const tabletTiles = [
+    {
+      icon: Coins,
+      title: 'History',
+      subtitle: 'Every point',
+      onPress: () => navigation.navigate('History'),
+    },
+    {
+      icon: Info,
+      title: 'About',
+      subtitle: 'Contact, house rules',
+      onPress: () => navigation.navigate('About'),
+    },
+  ];
   return (
     <TileGrid
-      columnCount={useBreakpoints().isNarrow ? 1 : 2}
+      columnCount={isWide ? 3 : phoneColumnCount}
       tiles={[
         {
           icon: Gift,
@@ -72,6 +91,7 @@ const MemberTiles: FC<{profile: Profile}> = ({profile}) => {
           subtitle: 'Your name',
           onPress: () => navigation.navigate('EditProfile'),
         },
+        ...(isWide ? tabletTiles : []),
       ]}
     />
   );

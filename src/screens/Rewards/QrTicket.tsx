@@ -1,5 +1,5 @@
 import {memo, useEffect, useReducer, type FC} from 'react';
-import {ActivityIndicator, useWindowDimensions, View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import {useStore} from 'zustand';
 import type {Profile} from '../../../domain/accounts/types';
@@ -12,8 +12,9 @@ import {EmptyState} from '../../components/EmptyState';
 import {WifiOff} from '../../components/icons';
 import {Column, layoutStyles, useBreakpoints} from '../../components/layout';
 import {ListRow} from '../../components/ListRow';
+import {Spinner} from '../../components/LoadState';
 import {Text} from '../../components/Text';
-import {createThemedStyles, useColors} from '../../components/theme';
+import {createThemedStyles} from '../../components/theme';
 import {GUTTER, QR_COLORS, RADII} from '../../constants/theme';
 import {useRuntime} from '../../context/RuntimeContext';
 import {useIsLinkUp} from '../../hooks/useConnection';
@@ -50,7 +51,6 @@ export const QrTicket: FC<{profile: Profile; perkId: string | null}> = ({
   perkId,
 }) => {
   const styles = useStyles();
-  const colors = useColors();
   const {qrTokens, getNow} = useRuntime();
   const {current, error} = useStore(qrTokens);
   const isLinkUp = useIsLinkUp();
@@ -89,11 +89,7 @@ export const QrTicket: FC<{profile: Profile; perkId: string | null}> = ({
         message={getErrorMessage(error)}
       />
     ) : (
-      <ActivityIndicator
-        aria-label="Getting your code"
-        size="large"
-        color={colors.brandText}
-      />
+      <Spinner label="Getting your code" />
     );
   };
 

@@ -4,6 +4,7 @@ import Svg, {Path} from 'react-native-svg';
 import {Column, layoutStyles, Row} from '../../components/layout';
 import {Text} from '../../components/Text';
 import {createThemedStyles, useColors} from '../../components/theme';
+import {useScreenReaderMessage} from '../../components/useScreenReaderMessage';
 import {GUTTER, RADII} from '../../constants/theme';
 
 const CORNER_PATH = 'M3 58V31A28 28 0 0 1 31 3H58';
@@ -14,6 +15,7 @@ export const ScanFrame: FC<{hint: string; isBusy: boolean}> = ({
 }) => {
   const styles = useStyles();
   const {brand} = useColors();
+  useScreenReaderMessage(hint);
   return (
     <Column
       fill
@@ -38,11 +40,7 @@ export const ScanFrame: FC<{hint: string; isBusy: boolean}> = ({
       </View>
       <Row gap={8} style={styles.hint}>
         {isBusy && <ActivityIndicator aria-hidden color={brand} />}
-        <Text
-          aria-live="polite"
-          variant="strong"
-          align="center"
-          style={layoutStyles.shrink}>
+        <Text variant="strong" align="center" style={layoutStyles.shrink}>
           {hint}
         </Text>
       </Row>

@@ -1,3 +1,4 @@
+import {usePreventRemove} from '@react-navigation/native';
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {formatSignedPoints} from '../../../domain/rewards/points';
@@ -7,6 +8,7 @@ import {Chip} from '../../components/Chip';
 import {ListRow} from '../../components/ListRow';
 import {Screen} from '../../components/Screen';
 import {useVenue} from '../../hooks/useCatalogue';
+import type {StackScreen} from '../../navigation/routes';
 import {CodeReader} from './CodeReader';
 import {MemberPanel} from './MemberPanel';
 import {OutcomePanel} from './OutcomePanel';
@@ -35,10 +37,19 @@ const LastScanRow: FC<{outcome: ScanOutcome; onPress(): void}> = ({
   );
 };
 
-export const ScannerScreen: FC = () => {
+export const ScannerScreen: StackScreen<'Scanner'> = ({navigation}) => {
   const session = useScanSession();
   const {step, lastOutcome} = session;
   const isCameraStep = step.name === 'camera';
+
+  // Android's Back button closes a panel before it closes the scanner.
+  usePreventRemove(
+    !isCameraStep && !session.pendingRequest,
+    ({data: {action}}) =>
+      action.type === 'GO_BACK'
+        ? session.showCamera()
+        : navigation.dispatch(action),
+  );
 
   return (
     <Screen>

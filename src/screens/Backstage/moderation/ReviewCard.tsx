@@ -8,7 +8,7 @@ import {Card} from '../../../components/Card';
 import {Chip} from '../../../components/Chip';
 import {Icon} from '../../../components/Icon';
 import {Eye, EyeOff, Flag, VolumeX} from '../../../components/icons';
-import {layoutStyles, Row} from '../../../components/layout';
+import {layoutStyles, Row, useBreakpoints} from '../../../components/layout';
 import {Text} from '../../../components/Text';
 import {showErrorToast, showToast} from '../../../components/Toast';
 import {useCall} from '../../../hooks/useCall';
@@ -75,6 +75,17 @@ export const ReviewCard: FC<{post: Post}> = ({post}) => {
     onError: error => showErrorToast('Couldn’t save that', error),
   });
 
+  const {isNarrow} = useBreakpoints();
+  const statusChip = isHidden ? (
+    <Chip
+      tone="danger"
+      icon={EyeOff}
+      label={isPending ? 'Auto-hidden' : 'Hidden'}
+    />
+  ) : (
+    <Chip tone="success" icon={Eye} label="Visible" />
+  );
+
   const getDecisionProps = (action: 'hide' | 'restore') => ({
     isLoading: decision.isPending && decision.variables.action === action,
     onPress: () => decision.mutate({postId: post.id, action}),
@@ -82,17 +93,8 @@ export const ReviewCard: FC<{post: Post}> = ({post}) => {
 
   return (
     <Card role="article">
-      <PostContent post={post}>
-        {isHidden ? (
-          <Chip
-            tone="danger"
-            icon={EyeOff}
-            label={isPending ? 'Auto-hidden' : 'Hidden'}
-          />
-        ) : (
-          <Chip tone="success" icon={Eye} label="Visible" />
-        )}
-      </PostContent>
+      {isNarrow && <Row>{statusChip}</Row>}
+      <PostContent post={post}>{!isNarrow && statusChip}</PostContent>
       <ReportSummary postId={post.id} />
       <Row gap={8} align="stretch">
         {(isHidden || isPending) && (

@@ -1,8 +1,8 @@
 import {useState, type FC} from 'react';
 import {useFormState} from 'react-hook-form';
+import {StyleSheet} from 'react-native';
 import type {VenueEvent} from '../../../../../domain/catalogue/types';
 import {Button} from '../../../../components/Button';
-import {FilterBar} from '../../../../components/Chip';
 import {ConfirmSheet} from '../../../../components/ConfirmSheet';
 import {
   Ban,
@@ -11,6 +11,7 @@ import {
   Repeat,
   RotateCcw,
 } from '../../../../components/icons';
+import {Row} from '../../../../components/layout';
 import {Notice} from '../../../../components/Notice';
 import {showToast} from '../../../../components/Toast';
 import {useRuntime} from '../../../../context/RuntimeContext';
@@ -35,6 +36,7 @@ export const EventActions: FC<FieldsProps<'events'> & {event: VenueEvent}> = ({
 
   const getActionProps = (runAction: () => void) => ({
     size: 'small' as const,
+    style: styles.action,
     onPress: isDirty
       ? () => showToast('Save your changes first', '', 'error')
       : runAction,
@@ -63,7 +65,7 @@ export const EventActions: FC<FieldsProps<'events'> & {event: VenueEvent}> = ({
 
   return (
     <>
-      <FilterBar>
+      <Row wrap gap={8} align="stretch">
         <Button
           tone="soft"
           icon={Copy}
@@ -90,7 +92,7 @@ export const EventActions: FC<FieldsProps<'events'> & {event: VenueEvent}> = ({
           label={isCancelled ? 'Reinstate' : 'Cancel show'}
           {...getActionProps(() => setOpenSheet('status'))}
         />
-      </FilterBar>
+      </Row>
       {isCancelled && (
         <Notice tone="danger" icon={Ban} message="This show is cancelled." />
       )}
@@ -125,3 +127,5 @@ export const EventActions: FC<FieldsProps<'events'> & {event: VenueEvent}> = ({
     </>
   );
 };
+
+const styles = StyleSheet.create({action: {flexGrow: 1, flexBasis: '40%'}});
