@@ -57,6 +57,8 @@ runWithStack(
     previewMode: 'live',
     settings: {
       ports: DEV_PORTS,
+      // The emulator reloads edited functions, but not from a dot directory.
+      functionsDirectory: path.resolve('dist/dev-functions'),
       outboxDirectory,
       ...(!flags.empty && {mediaDirectory}),
     },

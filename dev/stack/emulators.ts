@@ -10,7 +10,7 @@ import {findFreePorts} from './ports';
 export interface EmulatorOptions {
   settings: StackSettings;
   listenHost: string;
-  /** Holds the built functions, the CLI's configuration and its log. */
+  /** Holds the CLI's configuration and its log. */
   runDirectory: string;
   /** Imported on start and exported on stop. */
   dataDirectory?: string;
@@ -23,7 +23,7 @@ export interface Emulators {
 
 const writeConfig = async (
   file: string,
-  {settings, listenHost: host, runDirectory}: EmulatorOptions,
+  {settings, listenHost: host}: EmulatorOptions,
 ) => {
   const {auth, firestore, functions} = settings.ports;
   const {websocketPort, ...internalPorts} = await findFreePorts([
@@ -42,7 +42,7 @@ const writeConfig = async (
   const config = {
     firestore: release.firestore,
     functions: {
-      source: path.join(runDirectory, 'functions'),
+      source: path.relative('.', settings.functionsDirectory),
       runtime: release.functions.runtime,
     },
     emulators: {

@@ -13,6 +13,13 @@ export interface PhoneOptions extends BrowserContextOptions {
   prepare?(page: Page): unknown;
 }
 
+/** Follows a link in the running app, without restarting it. */
+export const openLink = (page: Page, path: string): Promise<void> =>
+  page.evaluate(url => {
+    history.pushState(null, '', url);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, path);
+
 export const openPhone = async (
   browser: Browser,
   settings: StackSettings,
@@ -41,17 +48,15 @@ export const openPhone = async (
   const page = await context.newPage();
   await prepare?.(page);
 
+  await page.goto(user ? '/' : path);
   if (user) {
-    await page.goto('/');
     await page.evaluate(email => window.phone.signIn(email), user.email);
     await page.waitForFunction(() =>
       ['account/profile', 'catalogue/manifest'].every(key =>
         localStorage.getItem(`app:preview:${key}`),
       ),
     );
-  }
-  if (!user || path !== '/') {
-    await page.goto(path);
+    await openLink(page, path);
   }
   return page;
 };

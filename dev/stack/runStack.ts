@@ -39,7 +39,10 @@ const buildFunctions = async (
     ),
     define: {STACK_SETTINGS: JSON.stringify(settings)},
   });
-  cleanupSteps.push(() => build.dispose());
+  cleanupSteps.push(
+    () => rm(functionsDirectory, {recursive: true, force: true}),
+    () => build.dispose(),
+  );
   await build.rebuild();
   await copyFile(
     'functions/package.json',
