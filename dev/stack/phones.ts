@@ -3,7 +3,7 @@ import type {Browser, BrowserContextOptions, Page} from '@playwright/test';
 import type {DeviceState} from '../browser/device/deviceStore';
 import {getOrigin, type StackSettings} from '../stackSettings';
 
-export const PHONE_VIEWPORT = {width: 390, height: 844};
+const PHONE_VIEWPORT = {width: 390, height: 844};
 
 export interface PhoneOptions extends BrowserContextOptions {
   user?: {email: string};

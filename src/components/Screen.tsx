@@ -1,5 +1,11 @@
 import {useIsFocused} from '@react-navigation/native';
-import type {FC, PropsWithChildren, ReactNode, Ref} from 'react';
+import {
+  useMemo,
+  type FC,
+  type PropsWithChildren,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -44,11 +50,19 @@ export const useScrollContentStyle = (
 export const InsetsOverride: FC<PropsWithChildren<Partial<EdgeInsets>>> = ({
   children,
   ...insets
-}) => (
-  <SafeAreaInsetsContext.Provider value={{...useSafeAreaInsets(), ...insets}}>
-    {children}
-  </SafeAreaInsetsContext.Provider>
-);
+}) => {
+  const {top, right, bottom, left} = {...useSafeAreaInsets(), ...insets};
+  // A new object would render every consumer again along with the screen.
+  const value = useMemo(
+    () => ({top, right, bottom, left}),
+    [top, right, bottom, left],
+  );
+  return (
+    <SafeAreaInsetsContext.Provider value={value}>
+      {children}
+    </SafeAreaInsetsContext.Provider>
+  );
+};
 
 const FocusedStatusBar: FC<{barStyle?: StatusBarStyle}> = ({barStyle}) => {
   const themeStyle = useIsDark() ? 'light-content' : 'dark-content';

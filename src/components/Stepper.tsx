@@ -1,4 +1,4 @@
-import type {FC, PropsWithChildren} from 'react';
+import {memo, type PropsWithChildren} from 'react';
 import {IconButton} from './IconButton';
 import {ChevronLeft, ChevronRight} from './icons';
 import {Row} from './layout';
@@ -11,24 +11,21 @@ interface StepperProps {
 }
 
 /** Previous and next buttons, on either side of its children. */
-export const Stepper: FC<PropsWithChildren<StepperProps>> = ({
-  unit,
-  isNextDisabled,
-  onStep,
-  children,
-}) => (
-  <Row gap={8} justify="space-between">
-    <IconButton
-      icon={ChevronLeft}
-      label={`Previous ${unit}`}
-      onPress={() => onStep(-1)}
-    />
-    {children}
-    <IconButton
-      icon={ChevronRight}
-      label={`Next ${unit}`}
-      disabled={isNextDisabled}
-      onPress={() => onStep(1)}
-    />
-  </Row>
+export const Stepper = memo<PropsWithChildren<StepperProps>>(
+  ({unit, isNextDisabled, onStep, children}) => (
+    <Row gap={8} justify="space-between">
+      <IconButton
+        icon={ChevronLeft}
+        label={`Previous ${unit}`}
+        onPress={() => onStep(-1)}
+      />
+      {children}
+      <IconButton
+        icon={ChevronRight}
+        label={`Next ${unit}`}
+        disabled={isNextDisabled}
+        onPress={() => onStep(1)}
+      />
+    </Row>
+  ),
 );

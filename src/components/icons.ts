@@ -56,7 +56,6 @@ export {default as Martini} from 'lucide-react-native/icons/martini';
 export {default as Megaphone} from 'lucide-react-native/icons/megaphone';
 export {default as MessagesSquare} from 'lucide-react-native/icons/messages-square';
 export {default as MicVocal} from 'lucide-react-native/icons/mic-vocal';
-export {default as Minus} from 'lucide-react-native/icons/minus';
 export {default as MoonStar} from 'lucide-react-native/icons/moon-star';
 export {default as Music} from 'lucide-react-native/icons/music-2';
 export {default as PenLine} from 'lucide-react-native/icons/pen-line';

@@ -1,5 +1,5 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
-import type {FC} from 'react';
+import {memo, type FC} from 'react';
 import {View} from 'react-native';
 import {Icon} from '../components/Icon';
 import {
@@ -25,6 +25,48 @@ const TAB_ICONS: Record<keyof TabParams, IconComponent> = {
   Me: CircleUserRound,
 };
 
+interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
+  routeKey: string;
+  name: string;
+  isSelected: boolean;
+}
+
+const TabButton = memo<TabButtonProps>(
+  ({routeKey, name, isSelected, navigation}) => {
+    const styles = useStyles();
+    const selectTab = () => {
+      navigation.emit({
+        type: 'tabPress',
+        target: routeKey,
+        canPreventDefault: true,
+      });
+      navigation.navigate(name);
+    };
+    return (
+      <Touchable
+        role="tab"
+        aria-selected={isSelected}
+        onPress={selectTab}
+        style={styles.tab}>
+        <View
+          collapsable={false}
+          style={[styles.pill, isSelected && styles.selectedPill]}>
+          <Icon
+            icon={TAB_ICONS[name as keyof TabParams]}
+            color={isSelected ? 'onBrand' : 'muted'}
+          />
+        </View>
+        <Text
+          variant="chip"
+          color={isSelected ? 'brandText' : 'muted'}
+          maxFontSizeMultiplier={1.2}>
+          {name}
+        </Text>
+      </Touchable>
+    );
+  },
+);
+
 const TabButtons: FC<BottomTabBarProps> = ({state, navigation, insets}) => {
   const styles = useStyles();
   return (
@@ -32,40 +74,15 @@ const TabButtons: FC<BottomTabBarProps> = ({state, navigation, insets}) => {
       role="tablist"
       justify="center"
       style={[styles.bar, {paddingBottom: Math.max(insets.bottom, 6)}]}>
-      {state.routes.map(({key, name}, index) => {
-        const isSelected = index === state.index;
-        const selectTab = () => {
-          navigation.emit({
-            type: 'tabPress',
-            target: key,
-            canPreventDefault: true,
-          });
-          navigation.navigate(name);
-        };
-        return (
-          <Touchable
-            key={key}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={selectTab}
-            style={styles.tab}>
-            <View
-              collapsable={false}
-              style={[styles.pill, isSelected && styles.selectedPill]}>
-              <Icon
-                icon={TAB_ICONS[name as keyof TabParams]}
-                color={isSelected ? 'onBrand' : 'muted'}
-              />
-            </View>
-            <Text
-              variant="chip"
-              color={isSelected ? 'brandText' : 'muted'}
-              maxFontSizeMultiplier={1.2}>
-              {name}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {state.routes.map(({key, name}, index) => (
+        <TabButton
+          key={key}
+          routeKey={key}
+          name={name}
+          isSelected={index === state.index}
+          navigation={navigation}
+        />
+      ))}
     </Row>
   );
 };

@@ -1,4 +1,4 @@
-import {memo, useMemo, useState} from 'react';
+import {memo, useCallback, useMemo, useState} from 'react';
 import {useStore} from 'zustand';
 import {dedupeBy} from '../../../domain/arrays';
 import {countTags, hasTag, type Tag} from '../../../domain/catalogue/tags';
@@ -31,6 +31,11 @@ export const useCalendarFilter = (events: VenueEvent[]): CalendarFilter => {
     () => countTags(events.map(event => event.genres)),
     [events],
   );
+  const setGenre = useCallback(
+    (tag: Tag | null) =>
+      genreFilter.save(tag && {key: tag.key, label: tag.label}),
+    [genreFilter],
+  );
 
   return useMemo(() => {
     const isFollowingOnly = follows ? isFollowingSelected : null;
@@ -50,51 +55,81 @@ export const useCalendarFilter = (events: VenueEvent[]): CalendarFilter => {
             !isFollowingOnly ||
             event.artistIds.some(id => follows?.includes(id)),
         ),
-      setGenre: tag =>
-        genreFilter.save(tag && {key: tag.key, label: tag.label}),
+      setGenre,
       setFollowingOnly,
       clear: () => {
         genreFilter.clear();
         setFollowingOnly(false);
       },
     };
-  }, [events, eventGenres, genre, genreFilter, follows, isFollowingSelected]);
+  }, [
+    events,
+    eventGenres,
+    genre,
+    genreFilter,
+    follows,
+    isFollowingSelected,
+    setGenre,
+  ]);
 };
 
-export const CalendarFilterBar = memo<{filter: CalendarFilter}>(({filter}) => {
+const SearchButton = memo(() => {
   const navigation = useAppNavigation();
   return (
-    <FilterBar>
-      <IconButton
-        icon={Search}
-        label="Search shows and artists"
-        onPress={() => navigation.navigate('Search')}
-      />
-      <FilterChip
-        label="All"
-        isSelected={!filter.isActive}
-        onPress={filter.clear}
-      />
-      {filter.isFollowingOnly !== null && (
-        <FilterChip
-          role="checkbox"
-          icon={Heart}
-          label="Following"
-          isSelected={filter.isFollowingOnly}
-          onPress={() => filter.setFollowingOnly(!filter.isFollowingOnly)}
-        />
-      )}
-      {filter.genres.map(genre => {
-        const isSelected = genre.key === filter.genre?.key;
-        return (
-          <FilterChip
-            key={genre.key}
-            label={genre.label}
-            isSelected={isSelected}
-            onPress={() => filter.setGenre(isSelected ? null : genre)}
-          />
-        );
-      })}
-    </FilterBar>
+    <IconButton
+      icon={Search}
+      label="Search shows and artists"
+      onPress={() => navigation.navigate('Search')}
+    />
   );
 });
+
+const FollowingChip = memo<{
+  isSelected: boolean;
+  onChange(isOn: boolean): void;
+}>(({isSelected, onChange}) => (
+  <FilterChip
+    role="checkbox"
+    icon={Heart}
+    label="Following"
+    isSelected={isSelected}
+    onPress={() => onChange(!isSelected)}
+  />
+));
+
+const GenreChip = memo<{
+  genre: Tag;
+  isSelected: boolean;
+  onChange(genre: Tag | null): void;
+}>(({genre, isSelected, onChange}) => (
+  <FilterChip
+    label={genre.label}
+    isSelected={isSelected}
+    onPress={() => onChange(isSelected ? null : genre)}
+  />
+));
+
+export const CalendarFilterBar = memo<{filter: CalendarFilter}>(({filter}) => (
+  <FilterBar>
+    <SearchButton />
+    <FilterChip
+      label="All"
+      isSelected={!filter.isActive}
+      onPress={filter.clear}
+    />
+    {filter.isFollowingOnly !== null && (
+      <FollowingChip
+        isSelected={filter.isFollowingOnly}
+        onChange={filter.setFollowingOnly}
+      />
+    )}
+    {filter.genres.map(genre => (
+      <GenreChip
+        key={genre.key}
+        genre={genre}
+        isSelected={genre.key === filter.genre?.key}
+        onChange={filter.setGenre}
+      />
+    ))}
+  </FilterBar>
+));

@@ -1,4 +1,4 @@
-import {useCallback, useMemo, useState, type FC} from 'react';
+import {memo, useCallback, useMemo, useState, type FC} from 'react';
 import {formatCount} from '../../../domain/text';
 import {formatDate, getMonthOf, shiftMonth} from '../../../domain/time/dates';
 import {EmptyState, type EmptyStateProps} from '../../components/EmptyState';
@@ -20,6 +20,14 @@ import {CalendarFilterBar, useCalendarFilter} from './CalendarFilter';
 import {CalendarLinks} from './CalendarLinks';
 import {EventDetail} from './EventDetailScreen';
 import {useMonthEvents} from './useMonthEvents';
+
+const MonthHeader = memo<{month: string; onStep(offset: number): void}>(
+  ({month, onStep}) => (
+    <TabHeader caption="Calendar" title={formatDate(month, 'monthAndYear')}>
+      <Stepper unit="month" onStep={onStep} />
+    </TabHeader>
+  ),
+);
 
 export const CalendarScreen: FC = () => {
   const navigation = useAppNavigation();
@@ -56,6 +64,13 @@ export const CalendarScreen: FC = () => {
   const showMonth = useCallback(
     (nextMonth: string) => setSelection({month: nextMonth}),
     [],
+  );
+  const stepMonth = useCallback(
+    (offset: number) =>
+      setSelection(current => ({
+        month: shiftMonth(current?.month ?? getMonthOf(tonight), offset),
+      })),
+    [tonight],
   );
   const toggleNight = useCallback(
     (date: string) =>
@@ -136,12 +151,7 @@ export const CalendarScreen: FC = () => {
 
   return (
     <Screen>
-      <TabHeader caption="Calendar" title={formatDate(month, 'monthAndYear')}>
-        <Stepper
-          unit="month"
-          onStep={offset => showMonth(shiftMonth(month, offset))}
-        />
-      </TabHeader>
+      <MonthHeader month={month} onStep={stepMonth} />
       <SplitView detail={isSplit && detail}>
         <PagedList
           list={{...list, items: events}}

@@ -1,4 +1,4 @@
-import {useCallback, useState, type FC} from 'react';
+import {memo, useCallback, useState, type FC} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {formatMoneyInput, getCurrencySymbol} from '../../../domain/money';
 import {
@@ -28,6 +28,8 @@ const MODE_OPTIONS: Array<Option<AwardMode>> = [
   {value: 'purchase', label: 'Purchase', icon: Receipt},
   {value: 'points', label: 'Points', icon: Hash},
 ];
+
+const ModeTabs = memo(SegmentedTabs<AwardMode>);
 
 const restoreInput = (
   request: ScanRequest | null,
@@ -77,17 +79,21 @@ export const AwardForm: FC<ActionFormProps> = ({member, session}) => {
     [],
   );
 
-  const changeMode = (nextMode: AwardMode) => {
-    if (!isLocked && nextMode !== mode) {
-      setInput({mode: nextMode, text: ''});
-    }
-  };
+  const changeMode = useCallback(
+    (nextMode: AwardMode) =>
+      setInput(input =>
+        isLocked || nextMode === input.mode
+          ? input
+          : {mode: nextMode, text: ''},
+      ),
+    [isLocked],
+  );
 
   return (
     <>
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         {!isShort && (
-          <SegmentedTabs
+          <ModeTabs
             isSecondary
             options={MODE_OPTIONS}
             value={mode}

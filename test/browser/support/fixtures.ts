@@ -33,7 +33,7 @@ interface Fixtures {
   openPhone(options?: PhoneOptions): Promise<Page>;
 }
 
-export const EVENT_TIMES = {doors: '19:00', starts: '20:00', ends: '23:00'};
+const EVENT_TIMES = {doors: '19:00', starts: '20:00', ends: '23:00'};
 
 /** Fails a test if any of its phones logs an error or a warning. */
 export const testWithPhones = base.extend<Pick<Fixtures, 'openPhone'>>({

@@ -6,7 +6,7 @@ import {expectText, fillFields, findButton, tapButton, tapTab} from './screen';
 
 type Stop = [path: string, ...buttonsToTap: Array<string | RegExp>];
 
-export const TOUR_STOPS: Record<string, Stop[]> = {
+const TOUR_STOPS: Record<string, Stop[]> = {
   guest: [
     ['/me', 'Create account'],
     ['/sign-in', 'Forgot password?'],
