@@ -31,7 +31,12 @@ const FIELD_DEFAULTS: {[Name in CollectionName]?: Partial<Documents[Name]>} = {
   users: DEFAULT_PROFILE_SETTINGS,
   venue: {settings: DEFAULT_VENUE_SETTINGS, revisions: {}},
   qrTokens: {perkId: null, scanId: null},
-  pointTxns: {purchaseCents: null, scanId: null, undoneAt: null},
+  pointTxns: {
+    purchaseCents: null,
+    perkName: null,
+    scanId: null,
+    undoneAt: null,
+  },
   staffTotals: {newVipCount: 0},
   artists: {bio: '', genres: [], albums: [], imageUrl: null},
   events: {description: '', genres: [], slots: [], artistIds: []},

@@ -18,6 +18,13 @@ export interface Scan {
   deleteAt: number;
 }
 
+/** The id is a token's typed code, which this document keeps unique. */
+export interface ShortCode {
+  id: string;
+  token: string;
+  deleteAt: number;
+}
+
 export interface RateLimitWindow {
   id: string;
   /** Epoch milliseconds of the counted requests, oldest first. */
@@ -58,6 +65,7 @@ export interface PushJob {
 
 export interface ServerDocuments {
   scans: Scan;
+  shortCodes: ShortCode;
   rateLimits: RateLimitWindow;
   magicLinks: MagicLink;
   pushRegistrations: PushRegistration;

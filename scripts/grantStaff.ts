@@ -6,7 +6,7 @@ import {getFirestore} from 'firebase-admin/firestore';
 import {shortCodeSchema} from '../domain/rewards/schemas';
 import {grantStaffRole} from '../functions/src/accounts/staffRoles';
 import {commitWrites} from '../functions/src/core/store';
-import {findQrTokens} from '../functions/src/rewards/findQrTokens';
+import {findQrToken} from '../functions/src/rewards/findQrToken';
 import {isTokenScannable} from '../functions/src/rewards/scans';
 
 const USAGE =
@@ -26,10 +26,8 @@ const grantStaffByCode = async (): Promise<void> => {
 
   const app = initializeApp({projectId});
   const db = getFirestore(app);
-  const [match, ambiguousMatch] = (await findQrTokens(db, {shortCode})).filter(
-    ({token}) => isTokenScannable(token, Date.now()),
-  );
-  if (!match || ambiguousMatch) {
+  const match = await findQrToken(db, {shortCode});
+  if (!match || !isTokenScannable(match.token, Date.now())) {
     throw new Error(
       `Code ${shortCode} is expired, used or unknown in project ${projectId}. Use the code that My QR shows now.`,
     );

@@ -1,5 +1,5 @@
 import type {PushOptIn} from '../push/types';
-import type {PointsSummary} from '../rewards/types';
+import type {PointsSummary, TxnSummary} from '../rewards/types';
 
 /** The fields of a profile that the security rules let its owner write. */
 export interface ProfileSettings {
@@ -17,6 +17,8 @@ export interface Profile extends ProfileSettings, PointsSummary {
   email: string;
   role: 'member' | 'staff';
   createdAt: number;
+  /** The transaction that produced the current balance. */
+  lastTxn?: TxnSummary;
   /** The `staffTotals` document that counts this member as a new VIP. */
   vipTotalsId?: string;
   /** Set once account deletion starts, so that no new data is created. */

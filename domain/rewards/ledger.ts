@@ -1,6 +1,6 @@
 import {sumBy} from '../arrays';
 import {DAY_MS} from '../time/durations';
-import type {NightTotals, Parties, PointTxn} from './types';
+import type {NightTotals, Parties, PointTxn, TxnSummary} from './types';
 
 export const UNDO_WINDOW_MS = 7 * DAY_MS;
 
@@ -38,7 +38,7 @@ export const getMemberName = ({
 export const getStaffName = ({staffName}: Pick<Parties, 'staffName'>): string =>
   staffName ?? 'Former staff';
 
-export const describeTxn = (txn: PointTxn): string => {
+export const describeTxn = (txn: TxnSummary): string => {
   const perkName = txn.perkName ?? 'Perk';
   if (txn.type === 'redeem') {
     return perkName;

@@ -53,6 +53,18 @@ export interface Parties {
   staffName: string | null;
 }
 
+/** The part of a transaction that its member's receipt shows. It names nobody. */
+export type TxnSummary = Pick<
+  PointTxn,
+  | 'id'
+  | 'type'
+  | 'reversedType'
+  | 'points'
+  | 'purchaseCents'
+  | 'perkName'
+  | 'tierBefore'
+>;
+
 export interface PointTxn extends Parties {
   id: string;
   type: ScanAction | 'adjust';

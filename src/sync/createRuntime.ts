@@ -14,6 +14,7 @@ import {createOverlayFiles, type OverlayFiles} from './overlayFiles';
 import {createPostDrafts, type PostDrafts} from './postDrafts';
 import {startPushRegistration} from './pushRegistration';
 import {createQrTokens, type QrTokens} from './qrTokens';
+import {startRecentTxnsSync} from './recentTxns';
 import {createReminderSync, type ReminderSync} from './reminderSync';
 import {createScanActionSender, type ScanActionSender} from './scanActions';
 import {createSession, type Session} from './session';
@@ -119,6 +120,7 @@ export const createRuntime = (services: Services): Runtime => {
         catalogue.start(),
         clock.start(),
         session.start(),
+        startRecentTxnsSync({api, local, retryTrigger: clock}),
         reminderSync.start(),
         overlayFiles.start(),
         qrTokens.reset,

@@ -1,7 +1,6 @@
 import {createStore} from 'zustand/vanilla';
 import type {Profile} from '../../domain/accounts/types';
 import {CallError} from '../../domain/callError';
-import {queryMemberTxns} from '../../domain/queries';
 import type {Api} from '../api/createApi';
 import type {LocalData} from '../db/localData';
 import type {ReadonlyStore} from '../db/persistedStore';
@@ -9,14 +8,13 @@ import type {Unsubscribe} from '../types/Unsubscribe';
 import {combineSubscriptions} from '../utils/combineSubscriptions';
 import {ignoreError} from '../utils/ignoreError';
 
-const RECENT_TXN_COUNT = 5;
 const RESUBSCRIBE_DELAY_MS = 5000;
 
 export interface SessionState {
   /** The user is signed in, and the server confirms that they have no profile. */
   isProfileMissing: boolean;
-  /** `recentTxns` came from the server rather than from the phone's storage. */
-  areTxnsSynced: boolean;
+  /** The profile came from the server rather than from the phone's storage. */
+  isProfileSynced: boolean;
 }
 
 export interface Session extends ReadonlyStore<SessionState> {
@@ -28,7 +26,7 @@ export interface Session extends ReadonlyStore<SessionState> {
 
 const GUEST_STATE: SessionState = {
   isProfileMissing: false,
-  areTxnsSynced: false,
+  isProfileSynced: false,
 };
 
 /**
@@ -54,7 +52,11 @@ export const createSession = (
     }
     if (profile === latestProfile) {
       setState({isProfileMissing: profile === null});
-      await (profile ? local.profile.save(profile) : local.profile.clear());
+      const write = profile
+        ? local.profile.save(profile)
+        : local.profile.clear();
+      setState({isProfileSynced: true});
+      await write;
     }
   };
 
@@ -89,23 +91,10 @@ export const createSession = (
       clearTimeout(resubscribeTimer);
       resubscribeTimer = setTimeout(syncWithAuth, RESUBSCRIBE_DELAY_MS);
     };
-    unsubscribeFromUser = combineSubscriptions(
-      api.subscribeToDocument('users', userId, {
-        onDocument: publishProfile,
-        onError,
-      }),
-      api.subscribeToQuery(
-        queryMemberTxns(userId),
-        {limit: RECENT_TXN_COUNT},
-        {
-          onDocuments: txns => {
-            local.recentTxns.save(txns);
-            setState({areTxnsSynced: true});
-          },
-          onError,
-        },
-      ),
-    );
+    unsubscribeFromUser = api.subscribeToDocument('users', userId, {
+      onDocument: publishProfile,
+      onError,
+    });
   };
 
   return {

@@ -58,6 +58,7 @@ const COLLECTION_CASES = [
   {documentPath: 'staffTotals/one', ...STAFF_ONLY},
   {documentPath: 'awardTallies/one', ...STAFF_ONLY},
   {documentPath: 'scans/one'},
+  {documentPath: 'shortCodes/one'},
   {documentPath: 'rateLimits/one'},
   {documentPath: 'magicLinks/one'},
   {documentPath: 'pushRegistrations/one'},

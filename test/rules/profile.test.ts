@@ -34,6 +34,7 @@ const PROTECTED_VALUES = {
   tier: 'vip',
   createdAt: new Date(0),
   vipTotalsId: 'other-totals',
+  lastTxn: {id: 'other-txn'},
   isDeleting: true,
 };
 
@@ -43,6 +44,7 @@ const resetProfile = () =>
   seedDocuments({
     'users/owner': createProfile({
       vipTotalsId: 'totals',
+      lastTxn: {id: 'txn'},
       isDeleting: false,
       follows: ['first'],
       blocks: ['first'],

@@ -1,8 +1,11 @@
-import {FieldPath} from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import {splitIntoChunks, sumBy} from '../../../domain/arrays';
 import type {PushCategory, PushMessage} from '../../../domain/push/types';
-import {queryByField, queryOptedInVips} from '../../../domain/queries';
+import {
+  queryAll,
+  queryByField,
+  queryOptedInVips,
+} from '../../../domain/queries';
 import {IN_FILTER_LIMIT, type QuerySpec} from '../../../domain/querySpec';
 import type {PushAudience} from '../../../domain/serverDocuments';
 import {applyTimeout} from '../../../domain/timeout';
@@ -35,24 +38,40 @@ const queryAudience = (
   }
 };
 
-const loadRecipients = async (
-  {db}: ServerContext,
-  userIds: string[],
-): Promise<PushRecipient[]> => {
-  const chunks = await Promise.all(
-    splitIntoChunks(userIds, IN_FILTER_LIMIT).map(async chunk => {
-      const registrations = await createReader(db).list(
+/** For a large audience, one query of every registration replaces hundreds by user. */
+const queryRegistrations = (userIds: string[]) =>
+  userIds.length > PAGE_SIZE
+    ? [queryAll('pushRegistrations')]
+    : splitIntoChunks(userIds, IN_FILTER_LIMIT).map(chunk =>
         queryByField('pushRegistrations', 'userId', 'in', chunk),
       );
-      return chunk.map(userId => ({
-        userId,
-        pushTokens: registrations
-          .filter(registration => registration.userId === userId)
-          .map(registration => registration.pushToken),
-      }));
-    }),
+
+const loadRecipients = async (
+  {db}: ServerContext,
+  audience: PushAudience,
+  category: PushCategory,
+): Promise<PushRecipient[]> => {
+  const optInField = `pushOptIn.${category}`;
+  const {docs} = await buildQuery(db, queryAudience(audience, category))
+    .select(optInField)
+    .get();
+  const userIds = docs
+    .filter(doc => doc.get(optInField) === true)
+    .map(doc => doc.id);
+
+  const registrations = await Promise.all(
+    queryRegistrations(userIds).map(spec => createReader(db).list(spec)),
   );
-  return chunks.flat();
+  const tokensByUserId = new Map<string, string[]>(
+    userIds.map(userId => [userId, []]),
+  );
+  for (const {userId, pushToken} of registrations.flat()) {
+    tokensByUserId.get(userId)?.push(pushToken);
+  }
+  return Array.from(tokensByUserId, ([userId, pushTokens]) => ({
+    userId,
+    pushTokens,
+  }));
 };
 
 /** Returns how many of `recipients` the vendor accepted, and never rejects. */
@@ -85,35 +104,16 @@ export const sendToAudience = async (
   audience: PushAudience,
   message: PushMessage,
 ): Promise<number> => {
-  const {db, push} = context;
+  const {push} = context;
   if (!push) {
     return 0;
   }
-  const optInField = `pushOptIn.${message.category}`;
-  const firstPageQuery = buildQuery(
-    db,
-    queryAudience(audience, message.category),
-  )
-    .select(optInField)
-    .orderBy(FieldPath.documentId())
-    .limit(PAGE_SIZE);
-
+  const recipients = await loadRecipients(context, audience, message.category);
   // Pages do not wait for each other, so a silent vendor costs one timeout in all.
-  const pageSends: Array<Promise<number>> = [];
-  let cursor: string | undefined;
-  do {
-    const {docs} = await (cursor
-      ? firstPageQuery.startAfter(cursor)
-      : firstPageQuery
-    ).get();
-    const userIds = docs
-      .filter(doc => doc.get(optInField) === true)
-      .map(doc => doc.id);
-    if (userIds.length > 0) {
-      const recipients = await loadRecipients(context, userIds);
-      pageSends.push(sendPage(push, message, recipients));
-    }
-    cursor = docs[PAGE_SIZE - 1]?.id;
-  } while (cursor);
-  return sumBy(await Promise.all(pageSends), sentCount => sentCount);
+  const sentCounts = await Promise.all(
+    splitIntoChunks(recipients, PAGE_SIZE).map(page =>
+      sendPage(push, message, page),
+    ),
+  );
+  return sumBy(sentCounts, sentCount => sentCount);
 };

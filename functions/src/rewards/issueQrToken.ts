@@ -1,4 +1,5 @@
 import {customAlphabet} from 'nanoid';
+import {CallError} from '../../../domain/callError';
 import {
   QR_TOKEN_LENGTH,
   SHORT_CODE_LENGTH,
@@ -8,7 +9,7 @@ import {requireMember} from '../core/access';
 import type {CallDefinition} from '../core/callDefinition';
 import {getRateLimit} from '../core/rateLimits';
 import {generateSecret} from '../core/secrets';
-import {runTransaction} from '../core/store';
+import {runTransaction, type Reader} from '../core/store';
 
 const TOKEN_LIFETIME_SECONDS = 90;
 
@@ -18,20 +19,33 @@ const generateShortCode = customAlphabet(
   SHORT_CODE_LENGTH,
 );
 
+const findUnusedShortCode = async (reader: Reader): Promise<string> => {
+  const shortCode = generateShortCode();
+  return (await reader.get('shortCodes', shortCode))
+    ? findUnusedShortCode(reader)
+    : shortCode;
+};
+
 export const issueQrToken: CallDefinition<'issueQrToken'> = {
   access: 'signedIn',
   handle: ({db, callerId, getNow}, {perkId}) =>
     runTransaction(db, async transaction => {
       const rateLimit = getRateLimit('qrTokens', callerId);
-      const [profile, window] = await transaction.getAll(
+      const firstCode = generateShortCode();
+      const [profile, window, collision] = await transaction.getAll(
         ['users', callerId],
         ['rateLimits', rateLimit.id],
+        ['shortCodes', firstCode],
       );
       requireMember(profile);
+      const shortCode = collision
+        ? await findUnusedShortCode(transaction)
+        : firstCode;
 
       const now = getNow();
       const token = generateSecret(QR_TOKEN_LENGTH);
-      const shortCode = generateShortCode();
+      const deleteAt = now + HOUR_MS;
+      transaction.set('shortCodes', {id: shortCode, token, deleteAt});
       transaction.set('rateLimits', rateLimit.consume(window, now));
       transaction.set('qrTokens', {
         id: token,
@@ -41,7 +55,7 @@ export const issueQrToken: CallDefinition<'issueQrToken'> = {
         perkId: perkId ?? null,
         scanId: null,
         expiresAt: now + TOKEN_LIFETIME_SECONDS * SECOND_MS,
-        deleteAt: now + HOUR_MS,
+        deleteAt,
       });
       return {token, shortCode, expiresInSeconds: TOKEN_LIFETIME_SECONDS};
     }),

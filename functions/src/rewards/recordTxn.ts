@@ -11,6 +11,7 @@ import type {
   PointTxn,
   Receipt,
   ScanAction,
+  TxnSummary,
 } from '../../../domain/rewards/types';
 import {formatCount} from '../../../domain/text';
 import type {Writer} from '../core/store';
@@ -37,6 +38,16 @@ export const toReceipt = (txn: PointTxn): Receipt => ({
   pointsBalance: txn.balanceAfter,
   lifetimePoints: txn.lifetimeAfter,
   tier: txn.tierAfter,
+});
+
+const toSummary = (txn: PointTxn): TxnSummary => ({
+  id: txn.id,
+  type: txn.type,
+  reversedType: txn.reversedType,
+  points: txn.points,
+  purchaseCents: txn.purchaseCents,
+  perkName: txn.perkName,
+  tierBefore: txn.tierBefore,
 });
 
 const composePush = (txn: PointTxn): PushMessage => {
@@ -81,7 +92,7 @@ export const recordTxn = (
   };
 
   writer.set('pointTxns', txn);
-  writer.update('users', member.id, after);
+  writer.update('users', member.id, {...after, lastTxn: toSummary(txn)});
   if (member.pushOptIn.rewards) {
     enqueuePush(
       context,

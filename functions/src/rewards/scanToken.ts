@@ -17,7 +17,7 @@ import {
 import {createHashId} from '../core/hash';
 import {getRateLimit} from '../core/rateLimits';
 import {createReader, createWriter, runTransaction} from '../core/store';
-import {findQrTokens} from './findQrTokens';
+import {findQrToken} from './findQrToken';
 import {isTokenScannable} from './scans';
 
 const SCAN_LIFETIME_MS = 5 * MINUTE_MS;
@@ -54,13 +54,13 @@ export const scanToken: CallDefinition<'scanToken'> = {
     }
     const reader = createReader(db);
     const wrongCodeLimit = getRateLimit('wrongCodes', callerId);
-    const [[staff, catalogue, wrongCodes], candidates] = await Promise.all([
+    const [[staff, catalogue, wrongCodes], match] = await Promise.all([
       reader.getAll(
         ['users', callerId],
         ['venue', CATALOGUE_ID],
         ['rateLimits', wrongCodeLimit.id],
       ),
-      findQrTokens(db, input),
+      findQrToken(db, input),
     ]);
     const now = getNow();
     requireStaff(staff);
@@ -70,13 +70,9 @@ export const scanToken: CallDefinition<'scanToken'> = {
     }
 
     const attemptId = input.attemptId ?? nanoid();
-    const getScanId = (tokenId: string) =>
-      createHashId(tokenId, callerId, attemptId);
-    const [match, ambiguousMatch] = candidates.filter(
-      ({token}) =>
-        isTokenScannable(token, now) || token.scanId === getScanId(token.id),
-    );
-    if (!match || ambiguousMatch) {
+    const scanId = createHashId(match?.token.id ?? '', callerId, attemptId);
+    const isRepeat = match?.token.scanId === scanId;
+    if (!match || !(isRepeat || isTokenScannable(match.token, now))) {
       if (input.shortCode) {
         await runTransaction(db, async transaction => {
           const window = await transaction.get('rateLimits', wrongCodeLimit.id);
@@ -95,8 +91,7 @@ export const scanToken: CallDefinition<'scanToken'> = {
       throw new CallError('code-expired');
     }
 
-    const scanId = getScanId(token.id);
-    if (token.scanId === null) {
+    if (!isRepeat) {
       const {timeZone} = catalogue?.settings ?? DEFAULT_VENUE_SETTINGS;
       await consumeToken(snapshot, {
         id: scanId,

@@ -1,6 +1,7 @@
 import type {FC} from 'react';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import type {Profile} from '../../../domain/accounts/types';
 import {formatMoney} from '../../../domain/money';
 import {describeTxn} from '../../../domain/rewards/ledger';
 import {
@@ -10,7 +11,7 @@ import {
   TIER_LABELS,
   TIER_THRESHOLDS,
 } from '../../../domain/rewards/points';
-import type {PointTxn} from '../../../domain/rewards/types';
+import type {TxnSummary} from '../../../domain/rewards/types';
 import {formatCount, getFirstName} from '../../../domain/text';
 import {Button} from '../../components/Button';
 import {Icon} from '../../components/Icon';
@@ -35,28 +36,26 @@ import {useAppNavigation} from '../../navigation/routes';
 const HEADLINES = {earn: 'Thanks', redeem: 'Enjoy', adjust: 'All corrected'};
 
 interface LiveReceiptProps {
-  txn: PointTxn;
+  txn: TxnSummary;
+  profile: Profile;
   onDismiss(): void;
 }
 
-const isPromotion = (txn: PointTxn) =>
-  !isTierAtLeast(txn.tierBefore, txn.tierAfter);
-
-const BalancePanel: FC<LiveReceiptProps> = ({txn, onDismiss}) => {
+const BalancePanel: FC<LiveReceiptProps & {isPromotion: boolean}> = ({
+  txn,
+  profile,
+  isPromotion,
+  onDismiss,
+}) => {
   const navigation = useAppNavigation();
   const {isNarrow} = useBreakpoints();
-  const tier = txn.tierAfter;
-  const after = {
-    tier,
-    pointsBalance: txn.balanceAfter,
-    lifetimePoints: txn.lifetimeAfter,
-  };
+  const {tier} = profile;
   const action = (txn.reversedType ?? txn.type) === 'earn' ? 'earn' : 'redeem';
   const unlockedPerk = useCatalogue(({perks}) =>
     perks.find(perk => perk.active && perk.minTier === tier),
   );
   const unlockedCost = formatCount(unlockedPerk?.costPoints ?? 0, 'point');
-  const headline = isPromotion(txn)
+  const headline = isPromotion
     ? `You’re ${TIER_LABELS[tier]}`
     : HEADLINES[txn.type];
 
@@ -73,19 +72,19 @@ const BalancePanel: FC<LiveReceiptProps> = ({txn, onDismiss}) => {
           role="heading"
           variant={isNarrow ? 'title' : 'display'}
           align="center">
-          {headline}, {getFirstName(txn.memberName ?? '')}
+          {headline}, {getFirstName(profile.displayName)}
         </Text>
-        {isPromotion(txn) && (
+        {isPromotion && (
           <Text color="muted" align="center">
             You reached {formatCount(TIER_THRESHOLDS[tier], 'lifetime point')}.
           </Text>
         )}
       </Column>
       <TierCard
-        summary={after}
-        initialSummary={applyPoints(after, action, -txn.points)}
+        summary={profile}
+        initialSummary={applyPoints(profile, action, -txn.points)}
       />
-      {isPromotion(txn) && unlockedPerk && (
+      {isPromotion && unlockedPerk && (
         <ListRow
           variant="flat"
           icon={LockOpen}
@@ -112,7 +111,12 @@ const BalancePanel: FC<LiveReceiptProps> = ({txn, onDismiss}) => {
   );
 };
 
-export const LiveReceipt: FC<LiveReceiptProps> = ({txn, onDismiss}) => {
+export const LiveReceipt: FC<LiveReceiptProps> = ({
+  txn,
+  profile,
+  onDismiss,
+}) => {
+  const isPromotion = !isTierAtLeast(txn.tierBefore, profile.tier);
   const styles = useStyles();
   const {currency} = useVenue();
   const {isNarrow, isShort} = useBreakpoints();
@@ -132,7 +136,7 @@ export const LiveReceipt: FC<LiveReceiptProps> = ({txn, onDismiss}) => {
         style={[getContentStyle('sheet'), styles.summary]}>
         {!isShort && (
           <View style={[layoutStyles.center, styles.badgeArea]}>
-            {isPromotion(txn) && <StarBurst colors={['cream', 'onBrand']} />}
+            {isPromotion && <StarBurst colors={['cream', 'onBrand']} />}
             <View style={[layoutStyles.center, styles.badge]}>
               <Icon
                 icon={txn.type === 'adjust' ? Undo : Check}
@@ -150,7 +154,12 @@ export const LiveReceipt: FC<LiveReceiptProps> = ({txn, onDismiss}) => {
         </Text>
       </Column>
       <ThemeProvider>
-        <BalancePanel txn={txn} onDismiss={onDismiss} />
+        <BalancePanel
+          txn={txn}
+          profile={profile}
+          isPromotion={isPromotion}
+          onDismiss={onDismiss}
+        />
       </ThemeProvider>
     </ScrollView>
   );

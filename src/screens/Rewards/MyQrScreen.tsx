@@ -2,7 +2,7 @@ import {useEffect, useState, type FC} from 'react';
 import {StyleSheet} from 'react-native';
 import type {Profile} from '../../../domain/accounts/types';
 import type {Perk} from '../../../domain/catalogue/types';
-import type {PointTxn} from '../../../domain/rewards/types';
+import type {TxnSummary} from '../../../domain/rewards/types';
 import {formatCount} from '../../../domain/text';
 import {StackHeader} from '../../components/Header';
 import {Icon} from '../../components/Icon';
@@ -43,18 +43,18 @@ const useFullBrightness = () => {
 };
 
 /** Returns the latest transaction that arrived while the screen was open. */
-const useIncomingTxn = (): [txn: PointTxn | null, dismiss: () => void] => {
+const useIncomingTxn = (): [txn: TxnSummary | null, dismiss: () => void] => {
   const {local, session} = useRuntime();
-  const [txn, setTxn] = useState<PointTxn | null>(null);
+  const [txn, setTxn] = useState<TxnSummary | null>(null);
   useEffect(
     () =>
-      local.recentTxns.subscribe((txns, previousTxns) => {
-        const newest = txns?.[0];
+      local.profile.subscribe((profile, previousProfile) => {
+        const newest = profile?.lastTxn;
         // The first sync only reports what happened while the app was closed.
         if (
           newest &&
-          newest.id !== previousTxns?.[0]?.id &&
-          session.getState().areTxnsSynced
+          newest.id !== previousProfile?.lastTxn?.id &&
+          session.getState().isProfileSynced
         ) {
           setTxn(newest);
         }
@@ -130,10 +130,11 @@ export const MyQrScreen: StackScreen<'MyQr'> = ({route, navigation}) => {
           <Rings colors={RING_COLORS} outerSize={780} innerSize={460} />
         </Backdrop>
         <StackHeader isModal title="My QR" />
-        {incomingTxn ? (
+        {profile && incomingTxn ? (
           <LiveReceipt
             key={incomingTxn.id}
             txn={incomingTxn}
+            profile={profile}
             onDismiss={dismissTxn}
           />
         ) : (
