@@ -6,7 +6,18 @@ export default defineConfig({
   // The tests share one backend, and each starts by emptying it.
   workers: 1,
   forbidOnly: true,
-  reporter: 'list',
+  projects: [
+    {
+      name: 'browser',
+      testIgnore: 'layout.spec.ts',
+      outputDir: 'test-results/browser',
+    },
+    {
+      name: 'layout',
+      testMatch: 'layout.spec.ts',
+      outputDir: 'test-results/layout',
+    },
+  ],
   timeout: 120_000,
   expect: {timeout: 25_000},
   use: {

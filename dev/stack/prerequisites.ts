@@ -4,6 +4,23 @@ import path from 'node:path';
 
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+/** Replaces Playwright's own list, so it repeats the features that use the network. */
+const DISABLED_FEATURES = [
+  'DialMediaRouteProvider',
+  'GlobalMediaControls',
+  'HttpsUpgrades',
+  'MediaRouter',
+  'OptimizationHints',
+  'PaintHolding',
+  'Translate',
+  // Each of these starts an extra renderer for every new window.
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+];
+
 const findOnPath = (name: string) =>
   (process.env.PATH ?? '')
     .split(path.delimiter)
@@ -39,6 +56,8 @@ export const getChromiumOptions = (): {
     executablePath,
     args: [
       '--disable-background-networking',
+      `--disable-features=${DISABLED_FEATURES.join()}`,
+      '--disable-gpu',
       '--disable-quic',
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
     ],

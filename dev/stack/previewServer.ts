@@ -62,7 +62,11 @@ export const startPreviewServer = async ({
     host: listenHost,
     port: settings.ports.preview,
     strictPort: true,
-    headers: {'Content-Security-Policy': getContentSecurityPolicy(settings)},
+    headers: {
+      // Stops Vite from compressing the bundle again for each page load.
+      'Content-Encoding': 'identity',
+      'Content-Security-Policy': getContentSecurityPolicy(settings),
+    },
   };
   const config: InlineConfig = {
     configFile: false,
@@ -91,7 +95,6 @@ export const startPreviewServer = async ({
     build: {
       outDir: path.resolve(runDirectory, 'preview'),
       emptyOutDir: true,
-      minify: isProduction,
       rolldownOptions: {
         input: ['index.html', 'workbench.html'].map(page =>
           path.resolve('dev/browser', page),
