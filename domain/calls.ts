@@ -69,5 +69,12 @@ export type CallOutputs = {
     : void;
 };
 
+export const SCANNER_CALL_NAMES: readonly CallName[] = [
+  'scanToken',
+  'awardPoints',
+  'redeemPerk',
+  'undoPointTxn',
+];
+
 /** Starts an instance of a scanner function without running its handler. */
 export const WARM_UP_INPUT = 'warm-up';

@@ -6,13 +6,15 @@ const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Replaces Playwright's own list, so it repeats the features that use the network. */
 const DISABLED_FEATURES = [
-  'DialMediaRouteProvider',
-  'GlobalMediaControls',
+  'AimEnabled',
+  'HttpsFirstBalancedModeAutoEnable',
   'HttpsUpgrades',
+  'LensOverlay',
   'MediaRouter',
+  'NetworkTimeServiceQuerying',
   'OptimizationHints',
   'PaintHolding',
-  'Translate',
+  'PreconnectToSearch',
   // Each of these starts an extra renderer for every new window.
   'InitialWebUI',
   'PreloadTopChromeWebUI',

@@ -95,6 +95,8 @@ export const startPreviewServer = async ({
     build: {
       outDir: path.resolve(runDirectory, 'preview'),
       emptyOutDir: true,
+      // React Navigation warns about minified component names in development.
+      minify: isProduction,
       rolldownOptions: {
         input: ['index.html', 'workbench.html'].map(page =>
           path.resolve('dev/browser', page),

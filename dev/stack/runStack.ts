@@ -1,8 +1,13 @@
 import {mkdir, mkdtemp, rm, copyFile} from 'node:fs/promises';
 import path from 'node:path';
 import {context as createBuildContext} from 'esbuild';
+import {SCANNER_CALL_NAMES, WARM_UP_INPUT} from '../../domain/calls';
 import {getFunctionsBuildOptions} from '../../scripts/functionsBuild';
-import {LOOPBACK_HOST, type StackSettings} from '../stackSettings';
+import {
+  getFunctionsUrl,
+  LOOPBACK_HOST,
+  type StackSettings,
+} from '../stackSettings';
 import {launchEmulators} from './emulators';
 import {watchInterrupts} from './interrupts';
 import {assertPortsFree, findFreePorts} from './ports';
@@ -51,6 +56,18 @@ const buildFunctions = async (
   return build;
 };
 
+/** On a slow computer, these starting all at once can outlast the app's timeout. */
+const warmUpScanFunctions = (settings: StackSettings) =>
+  Promise.all(
+    SCANNER_CALL_NAMES.map(name =>
+      fetch(`${getFunctionsUrl(settings)}/${name}`, {
+        method: 'POST',
+        headers: {'Content-Type': 'application/json'},
+        body: JSON.stringify({data: WARM_UP_INPUT}),
+      }),
+    ),
+  );
+
 const startStack = async (
   options: StackOptions,
   cleanupSteps: CleanupStep[],
@@ -84,7 +101,7 @@ const startStack = async (
   });
   cleanupSteps.push(emulators.stop);
   await emulators.whenReady;
-  await options.seed?.(settings);
+  await Promise.all([warmUpScanFunctions(settings), options.seed?.(settings)]);
 
   const preview = await startPreviewServer({
     settings,

@@ -1,6 +1,7 @@
 import {useEffect, useRef, useState} from 'react';
 import {Vibration} from 'react-native';
 import {isFinalRejection} from '../../../domain/callError';
+import {SCANNER_CALL_NAMES} from '../../../domain/calls';
 import {getErrorMessage} from '../../../domain/errorMessages';
 import {QR_TOKEN_PATTERN} from '../../../domain/rewards/schemas';
 import type {ScanResult} from '../../../domain/rewards/types';
@@ -38,11 +39,7 @@ export const useCodeLookup = (
   const seenTokens = useRef(new Set<string>());
   const unansweredAttemptIds = useRef(new Map<string, string>());
 
-  useEffect(
-    () =>
-      api.warmUp(['scanToken', 'awardPoints', 'redeemPerk', 'undoPointTxn']),
-    [api],
-  );
+  useEffect(() => api.warmUp(SCANNER_CALL_NAMES), [api]);
 
   const lookUpCode = async (field: 'token' | 'shortCode', code: string) => {
     // With the same attempt id, a retry gets the scan whose response was lost.
