@@ -1,5 +1,4 @@
 import {customAlphabet} from 'nanoid';
-import {CallError} from '../../../domain/callError';
 import {
   QR_TOKEN_LENGTH,
   SHORT_CODE_LENGTH,
