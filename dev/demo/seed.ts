@@ -5,8 +5,8 @@ import {createAdminClient, type TestUser} from '../stack/adminClient';
 import {storeMediaFile} from '../stack/devApi';
 import type {StackSettings} from '../stackSettings';
 import type {SeedContext} from './seedContext';
-import {seedCrowd} from './seedCrowd';
-import {seedHouse} from './seedHouse';
+import {seedMemberActivity} from './seedMemberActivity';
+import {seedVenueContent} from './seedVenueContent';
 import {seedProgramme} from './seedProgramme';
 
 type LoginUsers = Record<keyof typeof TEST_LOGINS, TestUser>;
@@ -52,8 +52,8 @@ export const seedDemoVenue = async (
       ),
   };
 
-  await seedHouse(context);
+  await seedVenueContent(context);
   await seedProgramme(context);
-  await seedCrowd(context);
+  await seedMemberActivity(context);
   return users;
 };

@@ -8,7 +8,7 @@ import {stackSettings} from '../support/stack';
 import {testWithPhones as test} from './support/fixtures';
 import {enlargeText, findLayoutFaults} from './support/layoutChecks';
 import {applyLongestNames} from './support/longText';
-import {tourScreens} from './support/screenTour';
+import {visitAllScreens} from './support/visitAllScreens';
 
 let users;
 
@@ -23,7 +23,7 @@ test.beforeAll(async () => {
 const collectFaults = async (openPhone, phoneOptions, findFaults) => {
   const faults = [];
   let screenIndex = 100;
-  await tourScreens(
+  await visitAllScreens(
     openPhone,
     users,
     phoneOptions,

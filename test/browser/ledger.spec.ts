@@ -5,7 +5,7 @@ import {PROJECT_ID} from '../../dev/stackSettings';
 import {test} from './support/fixtures';
 import {
   grantPoints,
-  holdUpToCamera,
+  streamScreenToCamera,
   readShortCode,
   tapKeys,
   typeShortCode,
@@ -54,7 +54,7 @@ test('day one: first staff member, a colleague, an award, an undo and a removal'
     await tapButton(ownerPhone, 'Team');
     await tapButton(ownerPhone, 'Add a colleague');
     await tapButton(colleaguePhone, 'Show my QR');
-    await holdUpToCamera(colleaguePhone, ownerPhone);
+    await streamScreenToCamera(colleaguePhone, ownerPhone);
     await tapButton(ownerPhone, 'Add to the team');
     await tapButton(colleaguePhone, 'Close');
     await expectImage(colleaguePhone, 'Points given: 0');

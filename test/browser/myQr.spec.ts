@@ -4,7 +4,7 @@ import {test} from './support/fixtures';
 import {setOffline, stallBackend} from './support/network';
 import {
   grantPoints,
-  holdUpToCamera,
+  streamScreenToCamera,
   openScanner,
   readShortCode,
   SHORT_CODE_PATTERN,
@@ -55,7 +55,7 @@ test('the QR of a small phone in the dark theme decodes', async ({
     colorScheme: 'dark',
     viewport: {width: 320, height: 568},
   });
-  await holdUpToCamera(memberPhone, staffPhone);
+  await streamScreenToCamera(memberPhone, staffPhone);
   await expectText(staffPhone, 'Maya Okafor');
 });
 

@@ -4,7 +4,7 @@ import {test} from './support/fixtures';
 import {loseNextCall, recordCalls, setOffline} from './support/network';
 import {
   grantPoints,
-  holdUpToCamera,
+  streamScreenToCamera,
   openMemberSheet,
   openScanner,
   tapKeys,
@@ -30,7 +30,7 @@ test('check 6: a purchase of 25.40 gives the scanned member 25 points', async ({
   const memberPhone = await openPhone({user: member, path: '/me'});
   await tapButton(memberPhone, 'Show my QR');
 
-  await holdUpToCamera(memberPhone, staffPhone);
+  await streamScreenToCamera(memberPhone, staffPhone);
   await tapKeys(staffPhone, '25.40');
   await tapButton(staffPhone, 'Award 25 points');
 
@@ -59,7 +59,7 @@ test('check 7: a code displayed two minutes ago is expired', async ({
     ),
   );
 
-  await holdUpToCamera(memberPhone, staffPhone);
+  await streamScreenToCamera(memberPhone, staffPhone);
 
   await expectText(staffPhone, 'Code expired, ask the guest to refresh');
   expect(await listFieldValues(backend, 'pointTxns', 'points')).toEqual([]);
@@ -124,7 +124,7 @@ test('check 9: 20 points on a lifetime of 990 make the member VIP', async ({
     reducedMotion: 'no-preference',
   });
 
-  await holdUpToCamera(memberPhone, staffPhone);
+  await streamScreenToCamera(memberPhone, staffPhone);
   await tapTab(staffPhone, 'Points');
   await tapKeys(staffPhone, '20');
   await tapButton(staffPhone, 'Award 20 points');
@@ -147,7 +147,7 @@ test('a perk that the member picked takes one tap', async ({
   await tapButton(memberPhone, /House draft/);
   await expectText(memberPhone, 'Staff will redeem it for 50 points.');
 
-  await holdUpToCamera(memberPhone, staffPhone);
+  await streamScreenToCamera(memberPhone, staffPhone);
   await tapButton(staffPhone, 'Redeem for 50 points');
 
   await expectImage(memberPhone, 'Balance: 10 points');
@@ -209,7 +209,7 @@ test('a code that stays in view after "Scan next" is scanned once', async ({
 }) => {
   const staffPhone = await openScanner(openPhone, venue.staff);
   const scanInputs = recordCalls(staffPhone, 'scanToken');
-  await holdUpToCamera(
+  await streamScreenToCamera(
     await openPhone({user: member, path: '/qr'}),
     staffPhone,
   );
@@ -263,7 +263,7 @@ for (const lostPart of ['request', 'response']) {
   }) => {
     const staffPhone = await openScanner(openPhone, venue.staff);
     await loseNextCall(staffPhone, 'scanToken', lostPart);
-    await holdUpToCamera(
+    await streamScreenToCamera(
       await openPhone({user: member, path: '/qr'}),
       staffPhone,
     );

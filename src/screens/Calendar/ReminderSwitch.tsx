@@ -73,10 +73,10 @@ export const ReminderSwitch: FC<{event: VenueEvent}> = ({event}) => {
     navigation.navigate('SignIn', {purpose: 'reminder'});
   };
 
-  const wantsReminder = isOn || (change.isSuccess && change.variables);
+  const isReminderRequested = isOn || (change.isSuccess && change.variables);
   return (
     <>
-      {wantsReminder && permission.isDenied && (
+      {isReminderRequested && permission.isDenied && (
         <Notice
           tone="danger"
           icon={BellOff}

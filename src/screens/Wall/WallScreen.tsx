@@ -31,27 +31,29 @@ export const WallScreen: FC = () => {
   const blocks = useProfileValue(profile => profile?.blocks);
   const list = useLiveList(queryVisiblePosts());
   const listRef = useRef<FlatList<Post>>(null);
-  const [heldAfter, setHeldAfter] = useState<number | null>(null);
+  const [deferredAfter, setDeferredAfter] = useState<number | null>(null);
   const [actionPost, setActionPost] = useState<Post | null>(null);
   useScrollToTop(listRef);
 
   const posts = list.items.filter(post => !blocks?.includes(post.authorId));
   const shownPosts = posts.filter(
-    post => heldAfter === null || post.createdAt <= heldAfter,
+    post => deferredAfter === null || post.createdAt <= deferredAfter,
   );
-  const heldPosts = posts.slice(0, posts.length - shownPosts.length);
-  const isOwnPostHeld = heldPosts.some(post => post.authorId === userId);
+  const deferredPosts = posts.slice(0, posts.length - shownPosts.length);
+  const isOwnPostDeferred = deferredPosts.some(
+    post => post.authorId === userId,
+  );
 
   const showNewest = useCallback(() => {
     listRef.current?.scrollToOffset({offset: 0, animated: false});
-    setHeldAfter(null);
+    setDeferredAfter(null);
   }, []);
 
   useEffect(() => {
-    if (isOwnPostHeld) {
+    if (isOwnPostDeferred) {
       showNewest();
     }
-  }, [isOwnPostHeld, showNewest]);
+  }, [isOwnPostDeferred, showNewest]);
 
   const openActions = useCallback(
     (post: Post) =>
@@ -110,19 +112,19 @@ export const WallScreen: FC = () => {
             />
           )}
           onScroll={({nativeEvent}) =>
-            setHeldAfter(
+            setDeferredAfter(
               nativeEvent.contentOffset.y > READING_OFFSET
-                ? heldAfter ?? posts[0]?.createdAt ?? null
+                ? deferredAfter ?? posts[0]?.createdAt ?? null
                 : null,
             )
           }
         />
-        {heldPosts.length > 0 && (
+        {deferredPosts.length > 0 && (
           <Button
             isRound
             size="small"
             icon={ArrowUp}
-            label={formatCount(heldPosts.length, 'new post')}
+            label={formatCount(deferredPosts.length, 'new post')}
             onPress={showNewest}
             style={styles.newPosts}
           />

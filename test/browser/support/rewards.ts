@@ -15,7 +15,7 @@ export const openScanner = (openPhone, staff, options = {}) =>
   });
 
 /** Feeds the pixels of the member's screen to the staff phone's camera. */
-export const holdUpToCamera = async (memberPhone, staffPhone) => {
+export const streamScreenToCamera = async (memberPhone, staffPhone) => {
   await expectImage(memberPhone, 'Your member QR code');
   await showToWebcam(staffPhone, await memberPhone.screenshot());
 };

@@ -19,7 +19,9 @@ export const useUnsavedChangesGuard = (): UnsavedChangesGuard => {
   const [isDirty, setIsDirty] = useState(false);
   // A save navigates before the next render, so the guard also needs a ref.
   const isDirtyRef = useRef(false);
-  const [heldAction, setHeldAction] = useState<{run(): void} | null>(null);
+  const [deferredAction, setDeferredAction] = useState<{run(): void} | null>(
+    null,
+  );
 
   const setDirty = useCallback((value: boolean) => {
     isDirtyRef.current = value;
@@ -27,11 +29,11 @@ export const useUnsavedChangesGuard = (): UnsavedChangesGuard => {
   }, []);
 
   const runGuarded = (action: () => void) =>
-    isDirtyRef.current ? setHeldAction({run: action}) : action();
+    isDirtyRef.current ? setDeferredAction({run: action}) : action();
 
   const runUnguarded = (action: () => void) => {
     setDirty(false);
-    setHeldAction(null);
+    setDeferredAction(null);
     action();
   };
 
@@ -39,15 +41,15 @@ export const useUnsavedChangesGuard = (): UnsavedChangesGuard => {
     runGuarded(() => navigation.dispatch(data.action)),
   );
 
-  const sheet = heldAction && (
+  const sheet = deferredAction && (
     <ConfirmSheet
       isDestructive
       title="Discard your changes?"
       message="They haven’t been saved."
       confirmLabel="Discard changes"
       cancelLabel="Keep editing"
-      onConfirm={() => runUnguarded(heldAction.run)}
-      onClose={() => setHeldAction(null)}
+      onConfirm={() => runUnguarded(deferredAction.run)}
+      onClose={() => setDeferredAction(null)}
     />
   );
   return {sheet, setDirty, runGuarded, runUnguarded};

@@ -4,9 +4,9 @@ import {openLink, setDeviceState} from '../../../dev/stack/phones';
 import {readShortCode, tapKeys} from './rewards';
 import {expectText, fillFields, findButton, tapButton, tapTab} from './screen';
 
-type Stop = [path: string, ...buttonsToTap: Array<string | RegExp>];
+type RouteSteps = [path: string, ...buttonsToTap: Array<string | RegExp>];
 
-const TOUR_STOPS: Record<string, Stop[]> = {
+const ROUTES_BY_ROLE: Record<string, RouteSteps[]> = {
   guest: [
     ['/me', 'Create account'],
     ['/sign-in', 'Forgot password?'],
@@ -60,8 +60,8 @@ const TOUR_STOPS: Record<string, Stop[]> = {
   ],
 };
 
-const visitStops = async (phone, role, inspect) => {
-  for (const [path, ...buttonNames] of TOUR_STOPS[role]) {
+const visitRoutes = async (phone, role, inspect) => {
+  for (const [path, ...buttonNames] of ROUTES_BY_ROLE[role]) {
     await openLink(phone, path);
     await inspect(phone, `${role} ${path}`);
     for (const name of buttonNames) {
@@ -98,9 +98,14 @@ const visitFailureStates = async (phone, inspect) => {
   }
 };
 
-export const tourScreens = async (openPhone, users, phoneOptions, inspect) => {
+export const visitAllScreens = async (
+  openPhone,
+  users,
+  phoneOptions,
+  inspect,
+) => {
   const phones = {};
-  for (const role of Object.keys(TOUR_STOPS)) {
+  for (const role of Object.keys(ROUTES_BY_ROLE)) {
     const prepare = role === 'staff' ? installFakeWebcam : undefined;
     phones[role] = await openPhone({
       ...phoneOptions,
@@ -108,7 +113,7 @@ export const tourScreens = async (openPhone, users, phoneOptions, inspect) => {
       prepare,
     });
     await expectText(phones[role], 'Set times');
-    await visitStops(phones[role], role, inspect);
+    await visitRoutes(phones[role], role, inspect);
   }
   await visitScanSteps(phones, inspect);
   await visitFailureStates(phones.member, inspect);

@@ -168,7 +168,9 @@ const seedWall = async (
 };
 
 /** Members with their points and posts. */
-export const seedCrowd = async (context: SeedContext): Promise<void> => {
+export const seedMemberActivity = async (
+  context: SeedContext,
+): Promise<void> => {
   const fans = await Promise.all(
     FAN_NAMES.map(displayName => context.getClient().createUser({displayName})),
   );

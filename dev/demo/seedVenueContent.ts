@@ -55,7 +55,7 @@ const ANNOUNCEMENTS = [
 ];
 
 /** The venue's settings, menu, perks, overlays and announcements. */
-export const seedHouse = async ({
+export const seedVenueContent = async ({
   staff,
   timeZone,
   getClient,
