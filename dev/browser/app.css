@@ -10,6 +10,8 @@ body,
 
 #root {
   display: flex;
+  /* Unlike `hidden`, this cannot be scrolled towards the off-screen toast. */
+  overflow: clip;
 }
 
 .system-banner {

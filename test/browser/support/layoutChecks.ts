@@ -40,7 +40,7 @@ export const findLayoutFaults = () => {
       node.getBoundingClientRect(),
     );
     return (
-      getComputedStyle(container)[overflow] === 'hidden' &&
+      ['hidden', 'clip'].includes(getComputedStyle(container)[overflow]) &&
       (inner[start] < outer[start] - 1 || inner[end] > outer[end] + 1)
     );
   };
